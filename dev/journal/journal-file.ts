@@ -1,0 +1,28 @@
+import { calendarDateSchema, clockTimeSchema, moodScoreSchema } from '@weft/domain';
+import { z } from 'zod';
+
+/** The input of `devTools.loadJournal` and of the model commands. */
+export const journalFileSchema = z.object({
+  id: z.string(),
+  entries: z.array(
+    z.object({
+      id: z.string(),
+      entryDate: calendarDateSchema,
+      entryTime: clockTimeSchema.default('20:00'),
+      body: z.string(),
+      moodScore: moodScoreSchema.nullable().default(null),
+    }),
+  ),
+  threads: z
+    .array(
+      z.object({
+        name: z.string(),
+        emoji: z.string().nullable().default(null),
+        description: z.string().nullable().default(null),
+        aliases: z.array(z.string()).default([]),
+        entryIds: z.array(z.string()),
+      }),
+    )
+    .default([]),
+});
+export type JournalFile = z.input<typeof journalFileSchema>;

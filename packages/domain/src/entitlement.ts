@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { DAY_MS, timestampSchema } from './calendar-date';
+
+export const FREE_THREAD_LIMIT = 3;
+export const ENTITLEMENT_CACHE_TTL_MS = 7 * DAY_MS;
+
+export const tierSchema = z.enum(['free', 'trial', 'pro']);
+export type Tier = z.infer<typeof tierSchema>;
+
+export const entitlementSchema = z.object({
+  tier: tierSchema.catch('free'),
+  /** For display only: during a store's grace period it is in the past while access continues. */
+  expiresAt: timestampSchema.nullable().catch(null),
+  lastVerifiedAt: timestampSchema.catch(0),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+const SUBSCRIBED_TIERS: readonly Tier[] = ['trial', 'pro'];
+
+/** Every feature that is not listed here is available on all tiers. */
+const TIERS_BY_FEATURE = {
+  unlimitedThreads: SUBSCRIBED_TIERS,
+  discovery: SUBSCRIBED_TIERS,
+  summaries: SUBSCRIBED_TIERS,
+  insights: SUBSCRIBED_TIERS,
+  pdfExport: SUBSCRIBED_TIERS,
+  appearance: SUBSCRIBED_TIERS,
+};
+export type ProFeature = keyof typeof TIERS_BY_FEATURE;
+
+export function canUseFeature(tier: Tier, feature: ProFeature): boolean {
+  return TIERS_BY_FEATURE[feature].includes(tier);
+}
+
+/** `threadCount` includes archived threads. */
+export function canCreateThread(tier: Tier, threadCount: number): boolean {
+  return canUseFeature(tier, 'unlimitedThreads') || threadCount < FREE_THREAD_LIMIT;
+}
+
+/** Returns the cached tier until lastVerifiedAt + ENTITLEMENT_CACHE_TTL_MS, then 'free'. */
+export function getTierAfterFailedCheck(cached: Entitlement, now: number): Tier {
+  return now < cached.lastVerifiedAt + ENTITLEMENT_CACHE_TTL_MS ? cached.tier : 'free';
+}

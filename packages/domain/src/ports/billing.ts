@@ -1,0 +1,24 @@
+import type { Entitlement } from '../entitlement';
+
+export type StoreEntitlement = Pick<Entitlement, 'tier' | 'expiresAt'>;
+
+export interface SubscriptionOffer {
+  /** The recurring price, formatted by the store. */
+  localizedPrice: string;
+  period: 'week' | 'month' | 'year';
+  /** Null when the store account is not eligible for a free trial. */
+  trialDayCount: number | null;
+}
+
+export type PurchaseResult =
+  | { status: 'purchased'; entitlement: StoreEntitlement }
+  | { status: 'pending' | 'cancelled' | 'refused' };
+
+/** The app store's subscription service. Each method rejects when the store is unreachable. */
+export interface Billing {
+  getEntitlement(): Promise<StoreEntitlement>;
+  /** Returns null when purchases are unavailable. */
+  getOffer(): Promise<SubscriptionOffer | null>;
+  purchase(): Promise<PurchaseResult>;
+  restore(): Promise<StoreEntitlement>;
+}

@@ -1,0 +1,5 @@
+import type { DiscoveryModel } from './discovery';
+import type { SummaryModel } from './summary';
+
+/** The on-device AI. No method uses the network. */
+export type LocalModel = DiscoveryModel & SummaryModel;

@@ -1,0 +1,38 @@
+import fc from 'fast-check';
+
+import { countGraphemes, countWords, exceedsGraphemeLimit, truncateGraphemes } from './text';
+
+const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
+
+describe('countWords', () => {
+  it.each([
+    ['', 0],
+    ['  \n ', 0],
+    ['I couldn’t centre the clay - at all.', 7],
+    ['rain—again', 2],
+    ['这是中文测试', 6],
+    ['今日はラーメン。 with Ken', 9],
+    ['مرحبا بالعالم', 2],
+    ['🎉 🎉', 0],
+  ])('counts %j as %i', (text, expectedCount) => {
+    expect(countWords(text)).toBe(expectedCount);
+  });
+});
+
+describe('grapheme limits', () => {
+  it('counts a multi-code-point emoji as one character', () => {
+    expect(exceedsGraphemeLimit(FAMILY_EMOJI.repeat(40), 40)).toBe(false);
+    expect(exceedsGraphemeLimit(FAMILY_EMOJI.repeat(41), 40)).toBe(true);
+  });
+
+  it('truncates to a well-formed prefix of at most limit graphemes', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme' }), fc.nat(12), (text, limit) => {
+        const prefix = truncateGraphemes(text, limit);
+        expect(text.startsWith(prefix)).toBe(true);
+        expect(prefix.isWellFormed()).toBe(true);
+        expect(countGraphemes(prefix)).toBe(Math.min(limit, countGraphemes(text)));
+      }),
+    );
+  });
+});

@@ -1,0 +1,44 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+export { countGraphemes };
+
+/** UTF-16 offsets into a string; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+const HAN_OR_KANA_PATTERN =
+  /[\u3005\u3041-\u3096\u30a1-\u30fa\u30fc\u3400-\u4dbf\u4e00-\u9fff\uf900-\ufaff\uff66-\uff9d]|[\ud840-\ud888][\udc00-\udfff]/g;
+const WORD_SEPARATOR_PATTERN = /[\s\u2014]+/;
+const ASCII_ALPHANUMERIC_PATTERN = /[a-zA-Z0-9]/;
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
+
+/** Counts tokens that contain a letter or digit. Each Han or kana character is one word. */
+export function countWords(text: string): number {
+  const tokens = text.replace(HAN_OR_KANA_PATTERN, ' x ').split(WORD_SEPARATOR_PATTERN);
+  // The ASCII test runs first because Unicode property escapes are slow on Hermes.
+  return tokens.filter(
+    (token) => ASCII_ALPHANUMERIC_PATTERN.test(token) || ALPHANUMERIC_PATTERN.test(token),
+  ).length;
+}
+
+export function exceedsGraphemeLimit(text: string, limit: number): boolean {
+  return text.length > limit && countGraphemes(text) > limit;
+}
+
+/** Returns the first `limit` graphemes of `text`. */
+export function truncateGraphemes(text: string, limit: number): string {
+  if (text.length <= limit) return text;
+  let endOffset = 0;
+  let graphemeCount = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    if (graphemeCount++ === limit) break;
+    endOffset += grapheme.length;
+  }
+  return text.slice(0, endOffset);
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
