@@ -16,8 +16,28 @@ const NOUN_CLASSES = `top act animal artifact attribute body cognition communica
   shape state substance time`.split(/\s+/);
 /** A word is a noun when at least this share of its tagged uses in WordNet are nouns. */
 const MIN_NOUN_SHARE = 0.15;
+/** The hyponyms of these senses form the class `pursuit`: sports, games, crafts, arts and studies. */
+const PURSUIT_SENSE_KEYS = new Set([
+  'sport%1:04:00::',
+  'game%1:04:00::',
+  'dancing%1:04:00::',
+  'pastime%1:04:00::',
+  'martial_art%1:04:00::',
+  'handicraft%1:04:00::',
+  'craft%1:04:00::',
+  'art%1:04:00::',
+  'needlework%1:06:00::',
+  'needlework%1:04:00::',
+  'farming%1:04:00::',
+  'musical_instrument%1:06:00::',
+  'discipline%1:09:00::',
+]);
+/** A pursuit is one of the first senses of a word with few senses. */
+const MAX_PURSUIT_SENSE_NUMBER = 2;
+const MAX_PURSUIT_SENSE_COUNT = 4;
 const NOUN_SYNSET_TYPE = 1;
 const VERB_SYNSET_TYPE = 2;
+const HYPERNYM_POINTER = '@';
 
 interface Sense {
   lemma: string;
@@ -26,6 +46,7 @@ interface Sense {
   senseNumber: number;
   tagCount: number;
   isProperNoun: boolean;
+  isPursuit: boolean;
 }
 
 function readDictionaryRows(fileName: string): string[][] {
@@ -37,7 +58,16 @@ function readDictionaryRows(fileName: string): string[][] {
 
 function readSenses(): Sense[] {
   const nounSynsets = new Map(readDictionaryRows('data.noun').map((row) => [row[0], row]));
-  return readDictionaryRows('index.sense').map(([senseKey = '', offset, senseNumber, tagCount]) => {
+  const senseRows = readDictionaryRows('index.sense');
+  const pursuitOffsets = new Set(
+    senseRows.filter(([senseKey = '']) => PURSUIT_SENSE_KEYS.has(senseKey)).map((row) => row[1]),
+  );
+  const isPursuit = (offset: string | undefined): boolean =>
+    pursuitOffsets.has(offset) ||
+    (nounSynsets.get(offset) ?? []).some(
+      (field, index, row) => field === HYPERNYM_POINTER && isPursuit(row[index + 1]),
+    );
+  return senseRows.map(([senseKey = '', offset, senseNumber, tagCount]) => {
     const [lemma = '', synsetType, fileNumber] = senseKey.split(/[%:]/);
     const isNoun = Number(synsetType) === NOUN_SYNSET_TYPE;
     return {
@@ -47,6 +77,7 @@ function readSenses(): Sense[] {
       senseNumber: Number(senseNumber),
       tagCount: Number(tagCount),
       isProperNoun: isNoun && !nounSynsets.get(offset)?.includes(lemma),
+      isPursuit: isNoun && Number(senseNumber) <= MAX_PURSUIT_SENSE_NUMBER && isPursuit(offset),
     };
   });
 }
@@ -57,6 +88,11 @@ function getWordClass(senses: Sense[]): string {
     const nounClass = minBy(senses, (sense) => sense.senseNumber)?.nounClass;
     return nounClass === 'location' ? 'placeName' : nounClass === 'time' ? 'time' : 'properName';
   }
+  if (
+    commonSenses.length <= MAX_PURSUIT_SENSE_COUNT &&
+    commonSenses.some((sense) => sense.isPursuit)
+  )
+    return 'pursuit';
   const countUses = (subset: Sense[]) => sumBy(subset, (sense) => sense.tagCount + 0.5);
   const getShare = (synsetType: number) =>
     countUses(commonSenses.filter((sense) => sense.synsetType === synsetType)) /

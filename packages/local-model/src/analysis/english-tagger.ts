@@ -4,7 +4,7 @@ import winkNLP, { type ItsFunction } from 'wink-nlp';
 
 import { type Task, visitInBatches } from '../scheduling/task-runner';
 import { getWordClass } from './lexicon';
-import { startsClause, type Token, type WordTag } from './tokens';
+import { followsSubject, isCapitalized, startsClause, type Token, type WordTag } from './tokens';
 import { parseWordSet } from './word-list';
 
 // wink-nlp throws on its 21st instantiation in a process, so this is the only instance.
@@ -54,6 +54,14 @@ function applyTag(token: Token, partOfSpeech: string, lemma: string | undefined)
   if (token.tag === 'noun' || token.tag === 'properNoun') token.lemma = toSingular(token.lemma);
 }
 
+/** The tagger takes the name Will for the auxiliary verb. */
+function retagNameWill(token: Token, index: number, tokens: readonly Token[]): void {
+  if (token.form !== 'will') return;
+  const isName =
+    (isCapitalized(token) && !startsClause(token)) || followsSubject(tokens[index + 1]);
+  if (isName) token.tag = 'properNoun';
+}
+
 /**
  * The tagger reads the tokens instead of the original text, in which a long run of punctuation
  * would stall it. It divides words in its own way, so its output is aligned by character count.
@@ -73,6 +81,7 @@ function tagChunk(tokens: readonly Token[]): void {
     applyTag(token, partsOfSpeech[outputIndex] ?? 'X', isWhole ? lemmas[outputIndex] : undefined);
     inputLength += token.text.length;
   }
+  tokens.forEach(retagNameWill);
 }
 
 /** Sets the `tag` and `lemma` of each of `tokens`. */

@@ -2,6 +2,7 @@ import { francAll } from 'franc-min';
 import stopWordsByLanguage from 'stopwords-iso';
 
 import { getWordClass } from './lexicon';
+import { getShare } from './share';
 import type { Token } from './tokens';
 import { parseWordSet } from './word-list';
 
@@ -42,10 +43,6 @@ export function isStopWord(token: Token, language: Language): boolean {
 function isEnglishWord({ form }: Token): boolean {
   const stem = form.replace(/(?:ing|ed|es|s)$/, '');
   return ENGLISH_MARKERS.has(form) || [form, stem, `${stem}e`].some(getWordClass);
-}
-
-function getShare(tokens: readonly Token[], predicate: (token: Token) => boolean): number {
-  return tokens.filter(predicate).length / Math.max(1, tokens.length);
 }
 
 /** Identifies the language of `text` from its first words. `tokens` are the words of `text`. */

@@ -1,6 +1,7 @@
 import type { TextRange } from '@weft/domain';
 
 import type { Task } from '../scheduling/task-runner';
+import { parseWordSet } from './word-list';
 
 /** `untagged` is a content word of a language that has no part-of-speech tagger. */
 export const WORD_TAGS = [
@@ -52,7 +53,8 @@ function foldWord(text: string): string {
 function toSeparator(gap: string): Separator {
   if (gap === ' ' || gap === '' || gap === '-') return gap;
   if (gap === "'" || gap === '’') return '’';
-  return gap.trim() === '' ? ' ' : ',';
+  const followsAbbreviation = gap === '. ';
+  return followsAbbreviation || gap.trim() === '' ? ' ' : ',';
 }
 
 /** Returns the Latin-script words of `text`, untagged and with `form` as their lemma. */
@@ -86,4 +88,16 @@ export function startsClause({ separator }: Word): boolean {
 export function isCapitalized({ text }: Word): boolean {
   const initial = text.charAt(0);
   return initial !== initial.toLowerCase() && text !== text.toUpperCase();
+}
+
+const SUBJECT_FOLLOWERS = parseWordSet(`'s is was has had does did and`);
+const NON_FINITE_VERB_PATTERN = /(?:ing|ise)$/;
+
+/** Returns true for the second word of "Will drove", and false for that of "Will need to". */
+export function followsSubject(word: Word | undefined): boolean {
+  if (!word || startsClause(word)) return false;
+  if (SUBJECT_FOLLOWERS.has(word.form)) return true;
+  return (
+    word.tag === 'verb' && word.form !== word.lemma && !NON_FINITE_VERB_PATTERN.test(word.form)
+  );
 }

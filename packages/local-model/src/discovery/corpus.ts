@@ -16,6 +16,7 @@ export interface CorpusEntry extends Pick<ModelEntry, 'id' | 'entryDate' | 'thre
 /** The analysed entries of a journal, without their bodies, and an inverted index over them. */
 export interface Corpus {
   entries: CorpusEntry[];
+  wordCount: number;
   wordsByText: Map<string, Word[]>;
   /** The positions of each content word, under its lemma and under its form. */
   positionsByTerm: Map<string, number[]>;
@@ -33,7 +34,7 @@ const POSITION_RADIX = 2 ** 16;
 const WORDS_PER_CHECKPOINT = 1000;
 
 export function createCorpus(): Corpus {
-  return { entries: [], wordsByText: new Map(), positionsByTerm: new Map() };
+  return { entries: [], wordCount: 0, wordsByText: new Map(), positionsByTerm: new Map() };
 }
 
 export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
@@ -56,7 +57,7 @@ export function* addEntry(
   corpus: Corpus,
   { id, entryDate, threadIds }: Pick<ModelEntry, 'id' | 'entryDate' | 'threadIds'>,
   { language, tokens }: TextAnalysis,
-): Task<void> {
+): Task<CorpusEntry> {
   const words = new Array<Word>(tokens.length);
   const offsets = new Uint16Array(tokens.length);
   let wordIndex = 0;
@@ -71,7 +72,11 @@ export function* addEntry(
     }
     if (++wordIndex % WORDS_PER_CHECKPOINT === 0) yield;
   }
-  corpus.entries.push({ id, entryDate, threadIds, language, words, offsets });
+  const entry = { id, entryDate, threadIds, language, words, offsets };
+  corpus.entries.push(entry);
+  corpus.wordCount += words.length;
+  yield;
+  return entry;
 }
 
 /** Returns the content words whose lemma or form is `term`, in corpus order. */
@@ -83,12 +88,4 @@ export function* findMentions(corpus: Corpus, term: string): Task<Mention[]> {
     if (entry) mentions.push({ entry, wordIndex: position % POSITION_RADIX, wordCount: 1 });
   }
   return mentions;
-}
-
-export function getMentionRange({ entry, wordIndex, wordCount }: Mention): TextRange {
-  const lastIndex = wordIndex + wordCount - 1;
-  return {
-    start: entry.offsets[wordIndex] ?? 0,
-    end: (entry.offsets[lastIndex] ?? 0) + (entry.words[lastIndex]?.text.length ?? 0),
-  };
 }

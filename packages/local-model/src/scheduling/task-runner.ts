@@ -34,6 +34,18 @@ export function createTaskRunner(
   };
 }
 
+/** Returns a function whose tasks all advance `task` and return its result, which is computed once. */
+export function shareTask<Result>(task: Task<Result>): () => Task<Result> {
+  let step: IteratorResult<void, Result> | undefined;
+  return function* resumeTask() {
+    while (!step?.done) {
+      step = task.next();
+      yield;
+    }
+    return step.value;
+  };
+}
+
 /** Calls `visitItem` on each of `items`, with a checkpoint after every `batchSize` items. */
 export function* visitInBatches<Item>(
   items: Iterable<Item>,
@@ -55,5 +67,15 @@ export function* mapInBatches<Item, Result>(
 ): Task<Result[]> {
   const results: Result[] = [];
   yield* visitInBatches(items, (item) => results.push(mapItem(item)), batchSize);
+  return results;
+}
+
+/** `Array.prototype.filter` with checkpoints. */
+export function* filterInBatches<Item>(
+  items: Iterable<Item>,
+  predicate: (item: Item) => boolean,
+): Task<Item[]> {
+  const results: Item[] = [];
+  yield* visitInBatches(items, (item) => predicate(item) && results.push(item));
   return results;
 }

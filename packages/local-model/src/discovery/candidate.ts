@@ -1,0 +1,37 @@
+import type { Topic } from '../taxonomy/taxonomy';
+import type { Matches } from './mentions';
+
+/** A subject that could become a thread. */
+export interface Candidate {
+  /** Identifies the subject across runs. */
+  key: string;
+  /** A `name` is a proper noun that is no person or animal, such as a place or a project. */
+  kind: 'topic' | 'domain' | 'person' | 'name' | 'phrase';
+  name: string;
+  emoji: string | null;
+  topic: Topic | null;
+  /** The words or space-separated compounds by which the writer refers to the subject. */
+  terms: string[];
+  /** How strongly one matched entry indicates a story. A distinctive subject has about 1. */
+  weight: number;
+  matches: Matches;
+  /** Entries with some evidence, but too little for a match. */
+  possibleMatches: Matches;
+}
+
+/** Returns a candidate for a subject that the taxonomy does not list. */
+export function createTermCandidate(
+  fields: Pick<Candidate, 'kind' | 'name' | 'terms' | 'weight' | 'matches'>,
+): Candidate {
+  const key = `term:${fields.terms[0]}`;
+  return { ...fields, key, emoji: null, topic: null, possibleMatches: new Map() };
+}
+
+export function getTopicKey(topic: Topic): string {
+  return `topic:${topic.title}`;
+}
+
+/** Returns true when `candidate` is one person or animal. */
+export function isIndividual({ kind, topic }: Candidate): boolean {
+  return kind === 'person' || topic?.category === 'individual';
+}

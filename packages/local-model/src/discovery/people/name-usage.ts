@@ -1,0 +1,140 @@
+import { getWordClass } from '../../analysis/lexicon';
+import { getShare } from '../../analysis/share';
+import { followsSubject, isCapitalized } from '../../analysis/tokens';
+import { parseWordSet } from '../../analysis/word-list';
+import type { Mention } from '../corpus';
+import { followsDeterminer } from '../determiners';
+import { getFirstWord, getNextWord, getPreviousWord, hasForm, isMostlyEnglish } from '../mentions';
+import { GIVEN_NAMES } from './given-names';
+import {
+  HONORIFICS,
+  PLACE_PREPOSITIONS,
+  WORDS_AFTER_PERSON,
+  WORDS_BEFORE_PERSON,
+} from './name-vocabulary';
+
+/** How the writer uses a word as a name. */
+export interface NameUsage {
+  kind: 'person' | 'name';
+  /** Distinguishes the name from an ordinary word with the same spelling, such as "will". */
+  isNameMention: (mention: Mention) => boolean;
+}
+
+const CONJUNCTIONS = parseWordSet('and y und et e');
+const FIRST_PERSON_PRONOUNS = parseWordSet('i me yo ich moi eu io');
+const MIN_EVIDENCE_COUNT = 2;
+/** A capitalized word is a person when this share of its mentions has a person's context. */
+const MIN_PERSON_CONTEXT_SHARE = 0.15;
+/** A word without the evidence of capitals needs this share. */
+const MIN_UNCAPITALIZED_CONTEXT_SHARE = 0.3;
+const MAX_DETERMINER_SHARE = 0.2;
+
+/** Returns true when `form` is a given name, or the lexicon lists it as a proper noun only. */
+export function isKnownName(form: string): boolean {
+  const wordClass = getWordClass(form);
+  return GIVEN_NAMES.has(form) || wordClass === 'properName' || wordClass === 'placeName';
+}
+
+/** Returns true when the word `form` has a meaning besides being a name. */
+function isOrdinaryWordForm(form: string, sample: readonly Mention[]): boolean {
+  if (GIVEN_NAMES.has(form)) return false;
+  if (!isMostlyEnglish(sample)) return !sample.every(isCapitalizedMention);
+  return (
+    !isKnownName(form) &&
+    sample.some((mention) => getWordClass(getFirstWord(mention)?.lemma ?? form))
+  );
+}
+
+function isCapitalizedMention(mention: Mention): boolean {
+  const word = getFirstWord(mention);
+  return word !== undefined && isCapitalized(word);
+}
+
+/** German capitalizes every noun, so its capitals are no evidence. */
+function isCapitalizedMidClause(mention: Mention): boolean {
+  return (
+    mention.entry.language !== 'de' && !!getPreviousWord(mention) && isCapitalizedMention(mention)
+  );
+}
+
+function hasDeterminer(mention: Mention): boolean {
+  return followsDeterminer(mention) || getPreviousWord(mention)?.tag === 'adjective';
+}
+
+function hasPersonContext(mention: Mention): boolean {
+  const previousWord = getPreviousWord(mention);
+  const nextWord = getNextWord(mention);
+  return (
+    hasForm(previousWord, WORDS_BEFORE_PERSON) ||
+    hasForm(previousWord, HONORIFICS) ||
+    hasForm(nextWord, WORDS_AFTER_PERSON) ||
+    nextWord?.form === "'s" ||
+    (hasForm(nextWord, CONJUNCTIONS) && hasForm(getNextWord(mention, 2), FIRST_PERSON_PRONOUNS))
+  );
+}
+
+function isAgent(mention: Mention): boolean {
+  const nextWord = getNextWord(mention);
+  return !getPreviousWord(mention) && nextWord?.tag === 'verb' && followsSubject(nextWord);
+}
+
+/** Decides whether one mention of a name that is also an ordinary word is the name. */
+function isHomonymName(mention: Mention, usesCapitals: boolean): boolean {
+  if (isCapitalizedMidClause(mention)) return true;
+  if (usesCapitals ? !isCapitalizedMention(mention) : hasDeterminer(mention)) return false;
+  const tag = getFirstWord(mention)?.tag;
+  return (
+    (tag !== 'function' && tag !== 'verb') ||
+    followsSubject(getNextWord(mention)) ||
+    hasPersonContext(mention)
+  );
+}
+
+/** Returns true when `sample` uses a word without informative capitals as it would use a name. */
+function isUsedAsPerson(sample: readonly Mention[], isOrdinaryWord: boolean): boolean {
+  const contexts = sample.filter(
+    (mention) => hasPersonContext(mention) || (!isOrdinaryWord && isAgent(mention)),
+  );
+  // A single mention is no subject, but it can be another name of one.
+  const minContextCount = Math.max(
+    Math.min(MIN_EVIDENCE_COUNT, sample.length),
+    sample.length * MIN_UNCAPITALIZED_CONTEXT_SHARE,
+  );
+  const actions = sample.filter((mention) => hasForm(getNextWord(mention), WORDS_AFTER_PERSON));
+  return (
+    contexts.length >= minContextCount &&
+    actions.length >= (isOrdinaryWord ? MIN_EVIDENCE_COUNT : 0) &&
+    getShare(sample, hasDeterminer) <= MAX_DETERMINER_SHARE
+  );
+}
+
+/** Classifies the word `form` from a `sample` of its mentions. Returns null when it is no name. */
+export function classifyName(form: string, sample: readonly Mention[]): NameUsage | null {
+  const isGivenName = GIVEN_NAMES.has(form);
+  const capitalCount = sample.filter(isCapitalizedMidClause).length;
+  const lowerCaseCount = sample.filter((mention) => !isCapitalizedMention(mention)).length;
+  const usesCapitals =
+    capitalCount >= MIN_EVIDENCE_COUNT
+      ? capitalCount * 2 >= lowerCaseCount
+      : capitalCount > lowerCaseCount;
+  const isOrdinaryWord = isOrdinaryWordForm(form, sample);
+  if (!isGivenName && !usesCapitals && !isUsedAsPerson(sample, isOrdinaryWord)) return null;
+
+  const personShare = getShare(sample, hasPersonContext);
+  const placeShare = getShare(
+    sample,
+    (mention) =>
+      hasForm(getPreviousWord(mention), PLACE_PREPOSITIONS) && !hasPersonContext(mention),
+  );
+  const isPerson =
+    isGivenName ||
+    (personShare >= MIN_PERSON_CONTEXT_SHARE &&
+      personShare > placeShare &&
+      getShare(sample, followsDeterminer) < 0.5);
+  // The phrase stage judges a capitalized ordinary word, as in "the Council".
+  if (isOrdinaryWord && !isPerson && getShare(sample, followsDeterminer) >= 0.5) return null;
+  return {
+    kind: isPerson ? 'person' : 'name',
+    isNameMention: (mention) => !isOrdinaryWord || isHomonymName(mention, usesCapitals),
+  };
+}

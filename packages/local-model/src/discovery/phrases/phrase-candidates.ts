@@ -1,0 +1,100 @@
+import { clamp } from 'es-toolkit';
+
+import { getRarity } from '../../analysis/lexicon';
+import { getShare } from '../../analysis/share';
+import { stemWord } from '../../analysis/stop-word-tagger';
+import { filterInBatches, type Task } from '../../scheduling/task-runner';
+import { type Candidate, createTermCandidate } from '../candidate';
+import type { Corpus, Mention } from '../corpus';
+import { groupByEntry, isMostlyEnglish, sampleEvenly } from '../mentions';
+import { findCompounds } from './compounds';
+import { OCCASION_NOUNS } from './everyday-words';
+import { getContextBonus, getTermSpecificity, isNounMention } from './noun-usage';
+import { formatPhraseTitle } from './phrase-title';
+
+/** The weight of a phrase rises from 0 to MAX_PHRASE_WEIGHT between these specificities. */
+const MIN_SPECIFICITY = 9.5;
+const FULL_SPECIFICITY = 13;
+const MAX_PHRASE_WEIGHT = 1;
+const MIN_PHRASE_WEIGHT = 0.35;
+const COMPOUND_BONUS = 2;
+/** A long journal repeats nouns by chance. Each halving of this rate costs SPARSITY_PENALTY. */
+const REFERENCE_ENTRIES_PER_WORD = 1 / 150;
+const SPARSITY_PENALTY = 0.6;
+/** A word is a noun when this share of its mentions shows it. */
+const MIN_NOUN_SHARE = 0.4;
+/** Without a tagger, only the mentions that follow a determiner show it. */
+const MIN_UNTAGGED_NOUN_SHARE = 0.2;
+/** Every mention of a word of this rarity has the same meaning, whatever its tag. */
+const MIN_UNAMBIGUOUS_RARITY = 12;
+
+function* buildCandidate(
+  corpus: Corpus,
+  term: string,
+  mentions: readonly Mention[],
+  specificity: number,
+): Task<Candidate[]> {
+  const matches = yield* groupByEntry(mentions);
+  const sample = sampleEvenly(mentions);
+  const sparsity = Math.max(
+    0,
+    Math.log2((REFERENCE_ENTRIES_PER_WORD * corpus.wordCount) / matches.size),
+  );
+  const adjustedSpecificity = specificity + getContextBonus(sample) - SPARSITY_PENALTY * sparsity;
+  const weight =
+    MAX_PHRASE_WEIGHT *
+    clamp((adjustedSpecificity - MIN_SPECIFICITY) / (FULL_SPECIFICITY - MIN_SPECIFICITY), 0, 1);
+  if (weight < MIN_PHRASE_WEIGHT) return [];
+  return [
+    createTermCandidate({
+      kind: 'phrase',
+      name: formatPhraseTitle(sample),
+      terms: [term],
+      weight,
+      matches,
+    }),
+  ];
+}
+
+interface PhraseOptions {
+  minEntryCount: number;
+  /** Returns true for a term that another stage accounts for. */
+  isReserved: (term: string) => boolean;
+}
+
+/** Returns the candidates for the noun `term` and for the compounds that end in it. */
+export function* findPhraseCandidates(
+  corpus: Corpus,
+  term: string,
+  termMentions: readonly Mention[],
+  { minEntryCount, isReserved }: PhraseOptions,
+): Task<Candidate[]> {
+  const sample = sampleEvenly(termMentions);
+  const isNoun = (mention: Mention) => isNounMention(mention, term);
+  const isEnglish = isMostlyEnglish(sample);
+  if (getShare(sample, isNoun) < (isEnglish ? MIN_NOUN_SHARE : MIN_UNTAGGED_NOUN_SHARE)) return [];
+  const getSpecificity = (word: string) =>
+    isReserved(word) ? 0 : getTermSpecificity(word, isEnglish);
+
+  const candidates: Candidate[] = [];
+  const specificity = getSpecificity(term);
+  if (specificity > MIN_SPECIFICITY) {
+    const isUnambiguous = !isEnglish || getRarity(term) >= MIN_UNAMBIGUOUS_RARITY;
+    const mentions = isUnambiguous ? termMentions : yield* filterInBatches(termMentions, isNoun);
+    candidates.push(...(yield* buildCandidate(corpus, term, mentions, specificity)));
+  }
+  for (const [form, mentions] of yield* findCompounds(termMentions, minEntryCount)) {
+    const modifier = isEnglish ? form : stemWord(form);
+    const modifierSpecificity = getSpecificity(modifier);
+    // "Kintsugi class" and "clase de cerámica" are occasions of a subject that has its own candidate.
+    const isOccasion =
+      OCCASION_NOUNS.has(form) ||
+      (OCCASION_NOUNS.has(term) && modifierSpecificity > MIN_SPECIFICITY);
+    if (isOccasion || isReserved(`${modifier} ${term}`)) continue;
+    const compoundSpecificity = Math.max(specificity, modifierSpecificity) + COMPOUND_BONUS;
+    candidates.push(
+      ...(yield* buildCandidate(corpus, `${modifier} ${term}`, mentions, compoundSpecificity)),
+    );
+  }
+  return candidates;
+}
