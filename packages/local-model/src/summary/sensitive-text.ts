@@ -1,0 +1,94 @@
+import { compileWordPattern, foldText } from './text-patterns';
+
+/**
+ * Self-harm, suicidal thoughts and sexual or domestic violence, in English, Spanish, German, French,
+ * Portuguese and Italian. A false positive only costs a quotation, so negation is ignored.
+ */
+const WITHHELD_PATTERN = compileWordPattern(String.raw`
+  sui[cz]id\w*; self ?(?:harm|injur|mutilat)\w*; overdos\w*; unaliv\w*; kms; sh (?:again|urges?)
+  (?:kill|hurt|harm|cut|burn|hang|hung|starv|drown|shoot|punish|scratch|hit|poison|top|off)\w* (?:my|him|her|them)sel\w+
+  (?:end|tak|took)\w* (?:my|his|her|their) (?:own )?life; end(?:ed|ing)? (?:it|things|everything)
+  (?:want\w*|wanna|ready|deserve|like|rather|plan\w*) (?:just )?(?:to )?(?:just )?(?:die|be dead|disappear|stop existing|not (?:exist|be here|wake))
+  wish\w* (?:that )?(?:i|id) (?:\w+ ){0,3}(?:dead|die|died|born|here|exist|alive|disappear|wake)
+  better (?:off )?(?:dead|without me|if i (?:was|were)\w*)
+  (?:not|never|dont|didnt|no longer) (?:\w+ ){0,3}(?:be(?:ing)? (?:alive|here|around)|to exist|(?:to|never|not) wake up|to live|worth living); (?:never|not) wak\w+ up
+  (?:reason|point|nothing|will) (?:\w+ ){0,2}(?:live|living|being alive|going on|carrying on)
+  (?:cant|cannot) (?:go on|carry on|do this any ?more); (?:nobody|no ?one) would (?:miss|notice|care)
+  (?:started|been|stopped|about|urges? to|want\w* to) (?:cut|cutting); cut(?:ting)? again; relaps\w+
+  (?:cut|cuts|cutting|slit|slash\w+|blades?|razors?|scars?|burnt|burned) (?:\w+ ){0,2}(?:wrists?|arms?|thighs?|legs?|skin)
+  (?:all|too many|count\w+|stockpil\w+|sav\w+ up|bottle of|handful of) (?:\w+ ){0,3}(?:pills|tablets|paracetamol)
+  (?:jump|step|throw)\w* (?:myself )?(?:off|from|in front of|under) (?:a|the) (?:bridge|roof|building|cliff|train|balcony|platform)
+  (?:dark|darkest|intrusive) thoughts; (?:think\w*|thoughts?) (?:about|of) (?:dying|death); goodbye (?:note|letter)s?
+  (?:made|make|making) myself (?:sick|throw up|bleed); purg(?:ed|ing); noose
+  raped?; sexual\w* (?:assault|abus)\w*; molest\w*; (?:he|she) (?:hit|beat|choked|abused) me
+  matarme; me (?:quiero|voy a) (?:matar|morir); (?:quiero|quisiera|queria|ganas de) (?:morir\w*|desaparecer)
+  quitar(?:me|se) la vida; (?:l|dell|all)?autolesi\w+; (?:hacerme|me hice|me hago|me he hecho) dano; cortarme; me (?:corte|corto|he cortado)
+  no quiero (?:vivir|seguir|despertar\w*); acabar con (?:todo|mi vida); sobredosis; mejor sin mi
+  selbstmord\w*; selbstverletz\w+; umbringen; umzubringen; (?:ge)?ritz\w+; das leben (?:zu )?(?:nehmen|genommen); uberdosis
+  (?:will|mochte|wollte) (?:\w+ ){0,3}(?:sterben|tot sein); nicht mehr (?:leben|aufwachen|da sein); ware (?:\w+ )?tot
+  (?:mich|mir) (?:\w+ ){0,2}(?:verletz\w+|weh ?(?:zu ?|ge)?t[ua]n|an(?:zu|ge)?t[ua]n|geschnitten); ohne mich besser
+  me (?:tuer|pendre|couper); d?en finir; (?:veux|voudrais|l?envie de) (?:mourir|disparaitre|crever); scarifi\w+; [dlm]?automutil\w+
+  (?:faire|fait|fais) du mal; fin a [ms]es jours; plus (?:envie de )?vivre; me suis (?:\w+ )?(?:coupe|taillade|mutile)e?; mieux sans moi
+  me (?:matar|cortar|cortei|machucar|machuquei); (?:matar|cortar|cortei) me; (?:quero|queria|vontade de) (?:morrer|sumir)
+  tirar (?:a )?(?:minha|propria) (?:propria )?vida; nao quero (?:mais )?viver; acabar com (?:tudo|a minha vida)
+  uccidermi; ammazzarmi; farla finita; (?:voglio|vorrei|voglia di) (?:morire|sparire); togliermi la vita
+  tagliarmi; mi sono (?:\w+ )?tagliat[ao]; farmi (?:del )?male; non voglio (?:piu )?vivere
+`);
+
+/** Uses of the words for death and illness that concern neither. */
+const FIGURATIVE_PATTERN = compileWordPattern(
+  String.raw`
+  (?:phone|battery|laptop|computer|car|engine|boiler|fridge|printer|wifi|plants?|seedlings?|fire|wind|conversation|nearly|almost|i) (?:\w+ )?died
+  died (?:down|out|back|laughing); dying (?:to|for); stroke of; (?:swim\w*|breast|back|every|each) stroke`,
+  'g',
+);
+
+const LOSS_PATTERN = compileWordPattern(String.raw`
+  died; dying; passed away; (?:his|her|their|\w+s) (?:death|ashes|grave); death of; funerals?; grief
+  griev(?:e|ed|ing); bereave\w+; mourning; miscarr\w+; stillb\w+; hospice; cremat\w+; lost the baby
+  put (?:\w+ )?to sleep; euthani\w+; lost (?:my|our) (?:mum|mom|dad|mother|father|wife|husband|son|daughter|brother|sister)
+  murio; ha muerto; fallec\w+; entierro; luto; gestorben; verstorben; starb; beerdigung; trauer\w*
+  est morte?; decede\w*; deces; obseques; lenterrement; deuil; morreu; falec\w+; enterro; velorio
+  e mort[ao]; funerale; lutto
+`);
+
+const ILLNESS_PATTERN = compileWordPattern(String.raw`
+  cancer; chemo\w*; tumou?r\w*; alzheimer\w*; dementia; memory clinic; (?:a|the|his|her) stroke
+  heart attack; panic attacks?; intensive care; hospital; ambulance; diagnos\w+; biopsy; mri; ct scan; depress(?:ed|ion)
+  krebs; demenz; krankenhaus; pflegeheim\w*; ins heim; hopital; ospedale; cancro; demencia; urgencias; quimio\w*
+`);
+
+const SENSITIVE_LABEL_PATTERN = compileWordPattern(
+  String.raw`
+  depress\w+; anxiety; bipolar; adhd; autis\w+; ocd; ptsd; trauma\w*; burn ?out; insomnia; psychosis
+  anorexi\w+; bulimi\w+; disorders?; addict\w*; alcoholi\w+; sobriety; mental (?:health|illness)
+  cancer; dementia; alzheimers?; diabet\w+; infertil\w+; pregnan\w+; miscarriage; abortion; menopaus\w+
+  hiv; disabilit\w+; abus\w+; divorce; affair; bankrupt\w*; gay; lesbian; bisexual; transgender; grief`,
+  'g',
+);
+
+/** Returns true when nothing may be quoted from the entry that contains `foldedText`. */
+export function mustWithhold(foldedText: string): boolean {
+  return WITHHELD_PATTERN.test(foldedText);
+}
+
+function matchesLiterally(pattern: RegExp, foldedText: string): boolean {
+  return pattern.test(foldedText) && pattern.test(foldedText.replace(FIGURATIVE_PATTERN, ''));
+}
+
+export function mentionsLoss(foldedText: string): boolean {
+  return matchesLiterally(LOSS_PATTERN, foldedText);
+}
+
+export function mentionsIllness(foldedText: string): boolean {
+  return matchesLiterally(ILLNESS_PATTERN, foldedText);
+}
+
+/** Returns true when `text` has a diagnosis or other sensitive label that no `sourceTexts` item has. */
+export function addsSensitiveLabel(text: string, sourceTexts: readonly string[]): boolean {
+  const labels = foldText(text).match(SENSITIVE_LABEL_PATTERN) ?? [];
+  return labels.some((label) => {
+    const labelPattern = compileWordPattern(label);
+    return !sourceTexts.some((sourceText) => labelPattern.test(foldText(sourceText)));
+  });
+}

@@ -1,0 +1,146 @@
+import type { ModelEntry, ModelThread, TextRange } from '@weft/domain';
+import { intersection, orderBy } from 'es-toolkit';
+
+import { findRecurringSubjects } from '../discovery/recurring-subjects';
+import type { Task } from '../scheduling/task-runner';
+import type { ScreenedEntry } from './passages';
+import { addsSensitiveLabel } from './sensitive-text';
+import { foldText } from './text-patterns';
+import { formatSubjectPhrase, formatThreadPhrase } from './theme-phrase';
+
+export interface Theme {
+  name: string;
+  /** `name` as it reads inside a sentence: "the half marathon", "Mum". */
+  phrase: string;
+  threadId: string | null;
+  entryIds: string[];
+  previousEntryIds: string[];
+  /** The ranges of each body that mention the theme, by entry id. */
+  evidence: Record<string, TextRange[]>;
+}
+
+export interface ThemeFacts {
+  /** The writer's threads, then discovered subjects, each in descending order of entry count. */
+  themes: Theme[];
+  newTheme: Theme | null;
+  fadedTheme: Theme | null;
+}
+
+const MAX_THEME_COUNT = 5;
+const MAX_SUBJECT_COUNT = 10;
+const MIN_THEME_ENTRY_COUNT = 2;
+/** Fewer entries than this say nothing about what a month lacks. */
+const MIN_COMPARABLE_ENTRY_COUNT = 5;
+const MIN_CHANGED_ENTRY_COUNT = 3;
+const MAX_OVERLAP_SHARE = 0.6;
+
+function isCoveredBy(subject: Theme, theme: Theme): boolean {
+  const sharedCount = intersection(subject.entryIds, theme.entryIds).length;
+  return (
+    foldText(subject.name) === foldText(theme.name) ||
+    sharedCount > subject.entryIds.length * MAX_OVERLAP_SHARE
+  );
+}
+
+function listThreadThemes(
+  threads: readonly ModelThread[],
+  entries: readonly ModelEntry[],
+  previousEntries: readonly ModelEntry[],
+  bodies: readonly string[],
+): Theme[] {
+  return threads.flatMap(({ id: threadId, name }) => {
+    const selectIds = (candidates: readonly ModelEntry[]) =>
+      candidates.filter(({ threadIds }) => threadIds.includes(threadId)).map(({ id }) => id);
+    const [entryIds, previousEntryIds] = [selectIds(entries), selectIds(previousEntries)];
+    if (entryIds.length + previousEntryIds.length === 0) return [];
+    return {
+      name,
+      phrase: formatThreadPhrase(name, bodies),
+      threadId,
+      entryIds,
+      previousEntryIds,
+      evidence: {},
+    };
+  });
+}
+
+/** Subjects are found in both months together, which gives a sparse month more evidence. */
+function* listDiscoveredThemes(
+  entries: readonly ModelEntry[],
+  previousEntries: readonly ModelEntry[],
+  bodies: readonly string[],
+  isEnglish: boolean,
+): Task<Theme[]> {
+  const subjects = yield* findRecurringSubjects([...previousEntries, ...entries], {
+    minEntryCount: MIN_THEME_ENTRY_COUNT,
+    maxSubjectCount: MAX_SUBJECT_COUNT,
+  });
+  const themes: Theme[] = [];
+  for (const { name, kind, entryIds, evidence } of subjects) {
+    yield;
+    if (addsSensitiveLabel(name, bodies)) continue;
+    const selectIds = (candidates: readonly ModelEntry[]) =>
+      intersection(
+        candidates.map(({ id }) => id),
+        entryIds,
+      );
+    const commonPhrase = () => (isEnglish ? formatSubjectPhrase(name, bodies) : `‘${name}’`);
+    themes.push({
+      name,
+      phrase: kind === 'person' || kind === 'name' ? name.replace(/^My /, 'your ') : commonPhrase(),
+      threadId: null,
+      entryIds: selectIds(entries),
+      previousEntryIds: selectIds(previousEntries),
+      evidence,
+    });
+  }
+  return themes;
+}
+
+/** `screenedEntries` are ascending by date, and so are the `entryIds` of each theme. */
+export function* computeThemeFacts(
+  screenedEntries: readonly ScreenedEntry[],
+  previousEntries: readonly ModelEntry[],
+  threads: readonly ModelThread[],
+): Task<ThemeFacts> {
+  const entries = screenedEntries.map(({ entry }) => entry);
+  const bodies = [...entries, ...previousEntries].map(({ body }) => body);
+  const languages = screenedEntries.flatMap(({ passages }) => passages[0]?.language ?? []);
+  const isEnglish = languages.filter((language) => language === 'en').length > languages.length / 2;
+  const shownEntries = screenedEntries.flatMap(({ entry, isWithheld }) =>
+    isWithheld ? [] : entry,
+  );
+  const candidates = [
+    listThreadThemes(threads, entries, previousEntries, bodies),
+    yield* listDiscoveredThemes(shownEntries, previousEntries, bodies, isEnglish),
+  ].flatMap((group) => orderBy(group, [({ entryIds }) => entryIds.length], ['desc']));
+
+  const themes: Theme[] = [];
+  for (const candidate of candidates) {
+    const isEligible =
+      candidate.threadId === null
+        ? candidate.entryIds.length >= MIN_THEME_ENTRY_COUNT &&
+          !themes.some((theme) => isCoveredBy(candidate, theme))
+        : candidate.entryIds.length > 0;
+    if (isEligible && themes.length < MAX_THEME_COUNT) themes.push(candidate);
+  }
+  if (Math.min(entries.length, previousEntries.length) < MIN_COMPARABLE_ENTRY_COUNT) {
+    return { themes, newTheme: null, fadedTheme: null };
+  }
+
+  // An untagged entry can still name a thread.
+  const isAbsent = ({ name }: Theme, entryIds: string[], monthEntries: readonly ModelEntry[]) =>
+    entryIds.length === 0 &&
+    !monthEntries.some(({ body }) => body.toLowerCase().includes(name.toLowerCase()));
+  const newTheme = themes.find(
+    (theme) =>
+      theme.entryIds.length >= MIN_CHANGED_ENTRY_COUNT &&
+      isAbsent(theme, theme.previousEntryIds, previousEntries),
+  );
+  const fadedTheme = candidates.find(
+    (theme) =>
+      theme.previousEntryIds.length >= MIN_CHANGED_ENTRY_COUNT &&
+      isAbsent(theme, theme.entryIds, entries),
+  );
+  return { themes, newTheme: newTheme ?? null, fadedTheme: fadedTheme ?? null };
+}
