@@ -21,6 +21,11 @@ export const timestampSchema = z.int();
 
 export const DAY_MS = 86_400_000;
 
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
 export interface LocalDateTime {
   entryDate: CalendarDate;
   entryTime: ClockTime;

@@ -109,3 +109,20 @@ export function isBodyTooLong({ body, base }: Pick<Draft, 'body' | 'base'>): boo
     !exceedsGraphemeLimit(base?.body ?? '', MAX_BODY_LENGTH)
   );
 }
+
+/** What a list shows of an entry. */
+export interface EntryPreview extends Pick<
+  Entry,
+  | 'id'
+  | 'entryDate'
+  | 'entryTime'
+  | 'createdAt'
+  | 'deletedAt'
+  | 'moodId'
+  | 'moodScore'
+  | 'conflictSourceId'
+  | 'threadIds'
+> {
+  excerpt: string;
+  photoIds: string[];
+}

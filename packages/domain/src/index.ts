@@ -1,4 +1,5 @@
 export * from './calendar-date';
+export * from './draft-merge';
 export * from './entitlement';
 export * from './entry';
 export * from './errors';
@@ -19,5 +20,6 @@ export * from './ports/pdf-exporter';
 export * from './ports/sql-driver';
 export * from './ports/summary';
 export * from './preferences';
+export * from './search';
 export * from './text';
 export * from './thread';

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { CalendarDate } from './calendar-date';
+
 export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
 export const moodScoreSchema = z.literal(MOOD_SCORES);
 export type MoodScore = z.infer<typeof moodScoreSchema>;
@@ -44,4 +46,11 @@ export function resolveMood(
 ): Mood | null {
   if (moodScore === null) return null;
   return pack.moods.find(({ id }) => id === moodId) ?? findNearestMood(pack, moodScore);
+}
+
+export interface DayStatistics {
+  date: CalendarDate;
+  entryCount: number;
+  /** Null when no entry of the day has a mood. */
+  meanMoodScore: number | null;
 }

@@ -11,6 +11,10 @@ export interface EncodedImage {
   height: number;
 }
 
+export class ImageDecodingError extends Error {
+  override readonly name = 'ImageDecodingError';
+}
+
 export interface ImageEncoder {
   /** Applies the EXIF orientation of the image at `uri` and returns a JPEG without metadata. */
   encodeJpeg(uri: string, options: JpegOptions): Promise<EncodedImage>;

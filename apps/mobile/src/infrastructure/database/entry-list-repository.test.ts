@@ -1,0 +1,90 @@
+import {
+  buildEntry,
+  createTestContext,
+  readEntry,
+  readPreviews,
+  storeEntries,
+} from '@test/support/test-context';
+import { parseSearchTerms } from '@weft/domain';
+import fc from 'fast-check';
+
+import { listEntries } from './entry-list-repository';
+
+it('pages through every live entry once, newest first, also when sort keys are equal', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(
+        fc.record({
+          entryDate: fc.constantFrom('1665-01-01', '2026-12-31'),
+          entryTime: fc.constantFrom('00:30', '23:30'),
+        }),
+      ),
+      fc.integer({ min: 1, max: 4 }),
+      async (dateTimes, pageSize) => {
+        const context = await createTestContext();
+        const entries = dateTimes.map(buildEntry);
+        await storeEntries(context, [...entries, buildEntry({ deletedAt: 1 })]);
+        const listedEntries = [];
+        let cursor = null;
+        do {
+          const page = await context.database.read((executor) =>
+            listEntries(executor, {}, cursor, pageSize),
+          );
+          listedEntries.push(...page.entries);
+          cursor = page.nextCursor;
+        } while (cursor);
+        const getSortKey = ({ entryDate, entryTime, id }) => entryDate + entryTime + id;
+        expect(listedEntries.map(getSortKey)).toEqual(entries.map(getSortKey).sort().reverse());
+      },
+    ),
+    { numRuns: 30 },
+  ));
+
+it('stores any body unchanged', async () => {
+  const context = await createTestContext();
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (body) => {
+      const entry = buildEntry({ body });
+      await storeEntries(context, [entry]);
+      expect(await readEntry(context, entry.id)).toEqual(entry);
+    }),
+  );
+});
+
+it('omits the bound values from the error of a failed query', async () => {
+  const error = await storeEntries(await createTestContext(), [
+    buildEntry({ body: 'Private text', entryTime: null }),
+  ]).catch((reason) => reason);
+  expect(error.message).toContain('insert into "entries"');
+  expect(JSON.stringify(error, Object.getOwnPropertyNames(error))).not.toContain('Private text');
+});
+
+describe('search', () => {
+  const bodies = [
+    'Coffee at the Café Zoë',
+    '100% sure',
+    'snake_case',
+    'She said “don’t”',
+    '今天去公园散步',
+    'Die Straße',
+    'ΟΔΌΣ',
+  ];
+
+  it.each([
+    ['zoe CAFE', 0],
+    ['%', 1],
+    ['_', 2],
+    [`"don't"`, 3],
+    ['公园', 4],
+    ['strasse', 5],
+    ['οδος', 6],
+  ])('matches only the expected entry for %j', async (query, expectedIndex) => {
+    const context = await createTestContext();
+    await storeEntries(
+      context,
+      bodies.map((body) => buildEntry({ body })),
+    );
+    const previews = await readPreviews(context, { searchTerms: parseSearchTerms(query) });
+    expect(previews.map(({ excerpt }) => excerpt)).toEqual([bodies[expectedIndex]]);
+  });
+});

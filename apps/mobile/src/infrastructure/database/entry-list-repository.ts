@@ -1,0 +1,85 @@
+import type { CalendarDate, EntryPreview, MoodScore } from '@weft/domain';
+import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+
+import type { Executor } from './database';
+import { entries } from './schema/journal-schema';
+import {
+  entryThreadIds,
+  hasThread,
+  isLiveEntry,
+  NEWEST_FIRST,
+  selectJson,
+} from './sql-expressions';
+
+const ENTRY_PAGE_SIZE = 30;
+/** In code points; more than two lines hold at any font size. */
+const EXCERPT_LENGTH = 320;
+
+export interface EntryFilter {
+  threadId?: string;
+  entryDate?: CalendarDate;
+  moodScore?: MoodScore;
+  /** Terms from parseSearchTerms. With terms, `excerpt` is the whole body. */
+  searchTerms?: readonly string[];
+  /** Selects soft-deleted entries instead of live entries. */
+  isDeleted?: boolean;
+}
+
+export type EntryCursor = Pick<EntryPreview, 'entryDate' | 'entryTime' | 'createdAt' | 'id'>;
+
+export interface EntryPage {
+  entries: EntryPreview[];
+  nextCursor: EntryCursor | null;
+}
+
+function containsAllTerms(searchTerms: readonly string[]): SQL {
+  const conditions = searchTerms.map((term) => sql`instr(folded_body, ${term})`);
+  return sql`exists (select 1 from entry_search where entry_id = entries.id and ${and(...conditions)})`;
+}
+
+function isAfterCursor({ entryDate, entryTime, createdAt, id }: EntryCursor): SQL {
+  return sql`(${entries.entryDate}, ${entries.entryTime}, ${entries.createdAt}, ${entries.id})
+    < (${entryDate}, ${entryTime}, ${createdAt}, ${id})`;
+}
+
+/** Returns one page of matching entries, newest first. */
+export async function listEntries(
+  executor: Executor,
+  filter: EntryFilter,
+  cursor: EntryCursor | null = null,
+  pageSize = ENTRY_PAGE_SIZE,
+): Promise<EntryPage> {
+  const { threadId, entryDate, moodScore, searchTerms = [], isDeleted } = filter;
+  const isSearch = searchTerms.length > 0;
+  const rows = await executor
+    .select({
+      id: entries.id,
+      entryDate: entries.entryDate,
+      entryTime: entries.entryTime,
+      createdAt: entries.createdAt,
+      deletedAt: entries.deletedAt,
+      moodId: entries.moodId,
+      moodScore: entries.moodScore,
+      conflictSourceId: entries.conflictSourceId,
+      excerpt: isSearch
+        ? sql<string>`${entries.body}`
+        : sql<string>`substr(ltrim(${entries.body}, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH})`,
+      threadIds: entryThreadIds,
+      photoIds: selectJson<string[]>(sql`
+        select json_group_array(id) from (select id from photos where entry_id = entries.id order by sort_index)`),
+    })
+    .from(entries)
+    .where(
+      and(
+        isDeleted ? and(isNotNull(entries.deletedAt), eq(entries.isPurged, false)) : isLiveEntry,
+        cursor ? isAfterCursor(cursor) : undefined,
+        entryDate ? eq(entries.entryDate, entryDate) : undefined,
+        moodScore ? eq(entries.moodScore, moodScore) : undefined,
+        threadId ? hasThread(threadId) : undefined,
+        isSearch ? containsAllTerms(searchTerms) : undefined,
+      ),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(pageSize);
+  return { entries: rows, nextCursor: rows[pageSize - 1] ?? null };
+}

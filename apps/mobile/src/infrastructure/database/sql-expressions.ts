@@ -1,0 +1,71 @@
+import type { CalendarMonth } from '@weft/domain';
+import {
+  between,
+  desc,
+  getTableColumns,
+  isNull,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'es-toolkit';
+
+import { entries } from './schema/journal-schema';
+
+/** Keeps a multi-row insert below SQLite's limit of 32,766 parameters. */
+const INSERT_BATCH_SIZE = 500;
+
+export const isLiveEntry = isNull(entries.deletedAt);
+export const NEWEST_FIRST = [
+  entries.entryDate,
+  entries.entryTime,
+  entries.createdAt,
+  entries.id,
+].map(desc);
+export const entryMonth = sql<CalendarMonth>`substr(${entries.entryDate}, 1, 7)`;
+
+/** Decodes the JSON text that `query` returns. */
+export function selectJson<Value>(query: SQL): SQL<Value> {
+  return sql`(${query})`.mapWith((json: string) => JSON.parse(json) as Value);
+}
+
+// Drizzle omits table names in single-table selections, so correlated subqueries spell them out.
+export const entryThreadIds = selectJson<string[]>(
+  sql`select json_group_array(thread_id) from entry_threads where entry_id = entries.id`,
+);
+
+/** Tests membership with one bound parameter, whatever the number of `values`. */
+export function isOneOf(column: SQLWrapper, values: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Selects by primary key. The unary plus stops the planner from scanning entries_timeline. */
+export function isLiveEntryAmong(entryIds: readonly string[]): SQL {
+  return sql`${isOneOf(entries.id, entryIds)} and +${entries.deletedAt} is null`;
+}
+
+export function isInMonth(month: CalendarMonth): SQL {
+  return between(entries.entryDate, `${month}-01`, `${month}-31`);
+}
+
+export function hasThread(threadId: string): SQL {
+  return sql`exists (select 1 from entry_threads where thread_id = ${threadId} and entry_id = entries.id)`;
+}
+
+/** Returns the `set` clause with which an upsert replaces every non-key column of `table`. */
+export function buildReplacementSet(table: SQLiteTable): Record<string, SQL> {
+  return Object.fromEntries(
+    Object.entries(getTableColumns(table))
+      .filter(([, column]) => !column.primary)
+      .map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+  );
+}
+
+export async function insertInBatches<Row>(
+  rows: readonly Row[],
+  insertBatch: (batch: Row[]) => PromiseLike<unknown>,
+): Promise<void> {
+  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await insertBatch(batch);
+}
