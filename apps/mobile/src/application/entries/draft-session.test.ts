@@ -1,0 +1,118 @@
+import { expectAtomicOperation } from '@test/support/fault-injection';
+import {
+  buildEntry,
+  createTestContext,
+  readEntry,
+  readPreviews,
+  storeEntries,
+} from '@test/support/test-context';
+import { deriveId, getPhotoPath } from '@weft/domain';
+
+import { storePhoto } from '../photos/photo-files';
+import { readDraftFiles } from './draft-files';
+import { createDraftSession } from './draft-session';
+import { createDraft, loadDraft } from './draft-use-cases';
+
+async function openSavedEntry(fields = {}, services = {}) {
+  const context = await createTestContext(services);
+  const entry = buildEntry({
+    body: 'Saved',
+    photos: [await storePhoto(context, 'saved-photo')],
+    ...fields,
+  });
+  await storeEntries(context, [entry]);
+  return {
+    context,
+    entry,
+    session: createDraftSession(context, await loadDraft(context, entry.id)),
+  };
+}
+
+it('writes no draft file for an unchanged entry or after the draft is saved', async () => {
+  const { context, session } = await openSavedEntry();
+  expect(await session.flushDraft()).toBe('absent');
+  session.updateDraft({ body: 'Edited' });
+  await Promise.all([
+    session.flushDraft(),
+    session.saveDraft(),
+    session.saveDraft(),
+    session.flushDraft(),
+  ]);
+  expect(await readDraftFiles(context.fileStore)).toEqual([]);
+  expect(await readPreviews(context)).toMatchObject([{ excerpt: 'Edited' }]);
+});
+
+it('deletes the photos of a discarded draft but not those of the saved entry', async () => {
+  const { context, entry, session } = await openSavedEntry();
+  session.updateDraft({ photos: [await storePhoto(context, 'draft-photo')] });
+  await session.flushDraft();
+  await session.closeWithoutSaving();
+  expect([...context.fileStore.files.keys()]).toEqual([getPhotoPath(entry.photos[0].id)]);
+});
+
+it('keeps a body that arrived during editing as a conflict copy, and merges tags', async () => {
+  const { context, entry, session } = await openSavedEntry();
+  const threadId = deriveId('thread');
+  await storeEntries(context, [
+    { ...entry, body: 'Remote', threadIds: [threadId], updatedAt: entry.updatedAt + 1 },
+  ]);
+  session.updateDraft({ body: 'Local' });
+  await session.saveDraft();
+  expect(await readEntry(context, entry.id)).toMatchObject({
+    body: 'Local',
+    threadIds: [threadId],
+  });
+  expect(await readPreviews(context)).toContainEqual(
+    expect.objectContaining({ excerpt: 'Remote', conflictSourceId: entry.id }),
+  );
+});
+
+it('keeps a body that arrived during editing when only the mood was edited', async () => {
+  const { context, entry, session } = await openSavedEntry();
+  await storeEntries(context, [{ ...entry, body: 'Remote' }]);
+  session.updateDraft({ moodId: 'everyday.low', moodScore: 2 });
+  await session.saveDraft();
+  expect(await readPreviews(context)).toMatchObject([{ excerpt: 'Remote', moodScore: 2 }]);
+});
+
+it('does not change updatedAt when only tags change', async () => {
+  const { context, entry, session } = await openSavedEntry();
+  session.updateDraft({ threadIds: [deriveId('thread')] });
+  await session.saveDraft();
+  expect(await readEntry(context, entry.id)).toEqual({ ...entry, threadIds: [deriveId('thread')] });
+});
+
+it.each([
+  ['a body over the limit', 'a'.repeat(30_000)],
+  ['no body', ''],
+])('saves changes to an imported entry with %s', async (_, body) => {
+  const { context, entry, session } = await openSavedEntry({ body, photos: [] });
+  session.updateDraft({ entryTime: '09:00' });
+  await session.saveDraft();
+  expect(await readEntry(context, entry.id)).toMatchObject({ body, entryTime: '09:00' });
+});
+
+it('ignores an entryDate after today', async () => {
+  expect(createDraft(await createTestContext(), { entryDate: '2030-01-01' }).entryDate).toBe(
+    '2027-01-21',
+  );
+});
+
+it('leaves the old or the new entry, with its photo file, when any step of saving fails', () =>
+  expectAtomicOperation(async (services) => {
+    const { context, entry, session } = await openSavedEntry({}, services);
+    session.updateDraft({ body: 'Edited', photos: [await storePhoto(context, 'new-photo')] });
+    await session.flushDraft();
+    return {
+      runOperation: session.saveDraft,
+      async readState() {
+        const { body, photos } = await readEntry(context, entry.id);
+        const editableBody = (await loadDraft(context, entry.id)).body;
+        return {
+          body,
+          editableBody,
+          photoBytes: await context.fileStore.readBytes(getPhotoPath(photos[0].id)),
+        };
+      },
+    };
+  }));

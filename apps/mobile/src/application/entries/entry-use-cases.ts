@@ -1,0 +1,84 @@
+import {
+  applyDraft,
+  createEntryTombstone,
+  DELETED_ENTRY_RETENTION_MS,
+  type Draft,
+  getNextUpdatedAt,
+} from '@weft/domain';
+import { chunk } from 'es-toolkit';
+
+import {
+  findEntries,
+  findEntry,
+  listPurgeableEntryIds,
+  saveEntries,
+} from '@/infrastructure/database/entry-repository';
+
+import { type AppContext, reportRejection, writeJournal } from '../app-context';
+import { deleteUnreferencedPhotos } from '../photos/photo-files';
+import { readDraftFile } from './draft-files';
+import { discardDraft } from './draft-use-cases';
+
+const PURGE_BATCH_SIZE = 200;
+
+export function saveEntry(context: AppContext, draft: Draft): Promise<void> {
+  return writeJournal(context, async (executor) => {
+    await saveEntries(
+      executor,
+      applyDraft(draft, await findEntry(executor, draft.id), context.clock.getTime()),
+    );
+  });
+}
+
+function setDeleted(context: AppContext, entryId: string, isDeleted: boolean): Promise<void> {
+  return writeJournal(context, async (executor) => {
+    const entry = await findEntry(executor, entryId);
+    if (!entry || entry.isPurged) return;
+    const now = context.clock.getTime();
+    await saveEntries(executor, [
+      {
+        ...entry,
+        deletedAt: isDeleted ? now : null,
+        updatedAt: getNextUpdatedAt(entry.updatedAt, now),
+      },
+    ]);
+  });
+}
+
+async function discardStoredDraft(context: AppContext, entryId: string): Promise<void> {
+  const draft = await readDraftFile(context.fileStore, entryId);
+  if (draft) await discardDraft(context, draft);
+}
+
+/** Soft-deletes the entry and discards its draft. */
+export async function deleteEntry(context: AppContext, entryId: string): Promise<void> {
+  await setDeleted(context, entryId, true);
+  await reportRejection(context, discardStoredDraft(context, entryId));
+}
+
+export function restoreEntry(context: AppContext, entryId: string): Promise<void> {
+  return setDeleted(context, entryId, false);
+}
+
+/** Replaces those of `entryIds` that are soft-deleted with tombstones and deletes their photos. */
+export async function purgeEntries(
+  context: AppContext,
+  entryIds: readonly string[],
+): Promise<void> {
+  await writeJournal(context, async (executor) => {
+    const deletedEntries = (await findEntries(executor, entryIds)).filter(
+      ({ deletedAt }) => deletedAt !== null,
+    );
+    await saveEntries(executor, deletedEntries.map(createEntryTombstone));
+  });
+  await reportRejection(context, deleteUnreferencedPhotos(context));
+  await reportRejection(context, context.database.truncateLog());
+}
+
+export async function purgeExpiredEntries(context: AppContext): Promise<void> {
+  const deletedBefore = context.clock.getTime() - DELETED_ENTRY_RETENTION_MS;
+  const entryIds = await context.database.read((executor) =>
+    listPurgeableEntryIds(executor, deletedBefore),
+  );
+  for (const batch of chunk(entryIds, PURGE_BATCH_SIZE)) await purgeEntries(context, batch);
+}

@@ -1,0 +1,53 @@
+import { getPhotoPath, type JpegOptions, type Photo } from '@weft/domain';
+import { difference } from 'es-toolkit';
+
+import {
+  deleteDetachedPhotos,
+  listUnreferencedPhotoIds,
+  markPhotosDetached,
+} from '@/infrastructure/database/entry-repository';
+
+import { type AppContext, reportRejection } from '../app-context';
+import { readDraftFiles } from '../entries/draft-files';
+
+const STORED_PHOTO_OPTIONS: JpegOptions = { maxDimension: 2048, quality: 0.82 };
+
+/** Re-encodes the image at `uri` without metadata and stores it as the file of `photoId`. */
+export async function storePhoto(
+  context: AppContext,
+  uri: string,
+  photoId = context.createId(),
+): Promise<Photo> {
+  const { bytes, width, height } = await context.imageEncoder.encodeJpeg(uri, STORED_PHOTO_OPTIONS);
+  await context.fileStore.writeBytes(getPhotoPath(photoId), bytes);
+  return { id: photoId, width, height, createdAt: context.clock.getTime() };
+}
+
+/** Deletes the files of detached photos that neither an entry nor a draft refers to. */
+export async function deleteUnreferencedPhotos({ database, fileStore }: AppContext): Promise<void> {
+  // The transaction keeps a draft from being saved and deleted between the two reads.
+  await database.write(async (executor) => {
+    const candidateIds = await listUnreferencedPhotoIds(executor);
+    if (candidateIds.length === 0) return;
+    const drafts = await readDraftFiles(fileStore);
+    const photoIds = difference(
+      candidateIds,
+      drafts.flatMap(({ photos }) => photos.map(({ id }) => id)),
+    );
+    for (const photoId of photoIds) await fileStore.deletePath(getPhotoPath(photoId));
+    await deleteDetachedPhotos(executor, photoIds);
+  });
+}
+
+/** Deletes the files of `photos` unless an entry or a draft refers to them. Never rejects. */
+export async function releasePhotos(
+  context: AppContext,
+  photos: readonly Pick<Photo, 'id'>[],
+): Promise<void> {
+  if (photos.length === 0) return;
+  await reportRejection(
+    context,
+    context.database.write((executor) => markPhotosDetached(executor, photos)),
+  );
+  await reportRejection(context, deleteUnreferencedPhotos(context));
+}

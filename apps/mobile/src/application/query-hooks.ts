@@ -1,0 +1,33 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import type { DatabaseOperation } from '@/infrastructure/database/database';
+
+import { type AppContext, JOURNAL_QUERY_KEY, useAppContext } from './app-context';
+
+/** Reads the database. A screen that is not focused defers its refetch until it is. */
+export function useJournalQuery<Result>(
+  queryKey: readonly unknown[],
+  operation: DatabaseOperation<Result>,
+  { keepsPreviousData = false } = {},
+) {
+  const { database } = useAppContext();
+  return useQuery({
+    queryKey: [JOURNAL_QUERY_KEY, ...queryKey],
+    queryFn: () => database.read(operation),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    subscribed: useIsFocused(),
+  });
+}
+
+/**
+ * Binds a use case to the context. An unexpected failure is reported and shows `errorMessage` in a
+ * toast. The caller displays a RuleViolationError, and every error when `errorMessage` is null.
+ */
+export function useAction<Result, Input = void>(
+  useCase: (context: AppContext, input: Input) => Promise<Result>,
+  errorMessage: string | null,
+) {
+  const context = useAppContext();
+  return useMutation({ mutationFn: useCase.bind(null, context), meta: { errorMessage } });
+}

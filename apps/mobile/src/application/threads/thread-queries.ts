@@ -1,0 +1,43 @@
+import { canCreateThread, type Thread } from '@weft/domain';
+import { keyBy } from 'es-toolkit';
+
+import {
+  listThreadTotals,
+  type ThreadTotals,
+} from '@/infrastructure/database/statistics-repository';
+import { listThreads } from '@/infrastructure/database/thread-repository';
+
+import { useJournalQuery } from '../query-hooks';
+import { useEntitlement } from '../subscription/entitlement-store';
+
+export type ThreadOverview = Thread & Omit<ThreadTotals, 'threadId'>;
+
+const NO_THREADS: Thread[] = [];
+const EMPTY_TOTALS = { entryCount: 0, firstEntryDate: null, lastEntryDate: null };
+
+/** Returns an empty array until the threads have loaded. */
+export function useThreads(): Thread[] {
+  return useJournalQuery(['threads'], listThreads).data ?? NO_THREADS;
+}
+
+export function useThreadOverviews() {
+  return useJournalQuery(['thread-overviews'], async (executor): Promise<ThreadOverview[]> => {
+    const totalsById = keyBy(await listThreadTotals(executor), ({ threadId }) => threadId);
+    return (await listThreads(executor)).map((thread) => ({
+      ...thread,
+      ...(totalsById[thread.id] ?? EMPTY_TOTALS),
+    }));
+  });
+}
+
+export function useThreadOverview(threadId: string) {
+  const { data, isError, refetch, isFetching } = useThreadOverviews();
+  const thread = data?.find(({ id }) => id === threadId);
+  return { data: thread ?? (data && !isFetching ? null : undefined), isError, refetch };
+}
+
+/** Lets a screen open the Paywall before the user fills in a form. `insertThread` enforces the limit. */
+export function useIsThreadLimitReached(): boolean {
+  const threadCount = useThreads().length;
+  return useEntitlement(({ tier }) => !canCreateThread(tier, threadCount));
+}
