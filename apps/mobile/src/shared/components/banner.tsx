@@ -1,0 +1,64 @@
+import { type ColourToken, MIN_TOUCH_SIZE, radius, spacing } from '@weft/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppearance } from '../theme/appearance-context';
+import { Icon, type IconName } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const TONES = {
+  primary: { background: 'primaryContainer', foreground: 'primary' },
+  accent: { background: 'accentContainer', foreground: 'accentText' },
+  error: { background: 'errorContainer', foreground: 'error' },
+} satisfies Record<string, Record<string, ColourToken>>;
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: keyof typeof TONES;
+  /** Makes the whole banner a button. Exclusive with `action`. */
+  onPress?: () => void;
+  action?: ReactNode;
+}
+
+export function Banner({ icon, title, message, tone = 'primary', onPress, action }: BannerProps) {
+  const { background, foreground } = TONES[tone];
+  const style = [styles.banner, { backgroundColor: useAppearance().colours[background] }];
+  const content = (
+    <>
+      <Icon name={icon} colour={foreground} />
+      <Column isFlexible>
+        <Text variant="bodyStrong">{title}</Text>
+        {message ? (
+          <Text variant="caption" colour={foreground}>
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {onPress ? <Icon name="chevronRight" size={20} colour={foreground} /> : action}
+    </>
+  );
+  return onPress ? (
+    <Touchable label={message ? `${title}. ${message}` : title} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.card,
+  },
+});

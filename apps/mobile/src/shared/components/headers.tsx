@@ -1,0 +1,118 @@
+import { spacing } from '@weft/tokens';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { closeScreen } from '../navigation';
+import { createStyleHook } from '../theme/appearance-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+interface PageTitleProps {
+  overline: string;
+  title: string;
+  actions?: ReactNode;
+}
+
+/** The overline and title that scroll with the content of a page. */
+export function PageTitle({ overline, title, actions }: PageTitleProps) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.pageTitle}>
+      <Column isFlexible gap="xs">
+        <Text variant="overline" colour="primary">
+          {overline}
+        </Text>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+interface NavigationHeaderProps {
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Shows a close button in place of the back button. */
+  isModal?: boolean;
+  onBack?: () => void;
+}
+
+/** The fixed header of every screen outside the tabs. */
+export function NavigationHeader({
+  title,
+  subtitle,
+  actions,
+  isModal,
+  onBack = closeScreen,
+}: NavigationHeaderProps) {
+  const styles = useStyles();
+  return (
+    <Row gap="xs" style={[styles.header, title !== undefined && styles.divider]}>
+      <Row style={styles.sideSlot}>
+        <IconButton
+          icon={isModal ? 'close' : 'chevronLeft'}
+          label={isModal ? 'Close' : 'Back'}
+          onPress={onBack}
+        />
+      </Row>
+      {title !== undefined && (
+        <View style={styles.titleSlot}>
+          <Text
+            variant="subheading"
+            role="heading"
+            isCentred
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant="label"
+              colour="textSecondary"
+              isCentred
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+      )}
+      <View style={[styles.sideSlot, styles.actionSlot]}>{actions}</View>
+    </Row>
+  );
+}
+
+/** A serif heading followed by a rule, used above groups of entries. */
+export function SectionHeading({ title, detail }: { title: string; detail?: string }) {
+  const styles = useStyles();
+  return (
+    <Row wraps style={styles.section}>
+      <Text variant="subheading" role="heading">
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" colour="textSecondary">
+          {detail}
+        </Text>
+      ) : null}
+      <View style={[styles.rule, styles.divider]} />
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook((colours) => ({
+  pageTitle: { alignItems: 'flex-end' },
+  header: { minHeight: 56, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  divider: { borderBottomWidth: 1, borderBottomColor: colours.border },
+  sideSlot: { minWidth: 88 },
+  actionSlot: { flexDirection: 'row', justifyContent: 'flex-end', marginLeft: 'auto' },
+  titleSlot: { flex: 1 },
+  section: { alignItems: 'baseline', rowGap: 0 },
+  rule: { flex: 1 },
+}));

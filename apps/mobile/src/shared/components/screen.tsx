@@ -1,0 +1,85 @@
+import { PAGE_PADDING, spacing } from '@weft/tokens';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook, useAppearance } from '../theme/appearance-context';
+
+interface ScreenProps {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` is a list or manages its own scrolling and padding. */
+  scrolls?: boolean;
+  /** True inside the tab navigator, whose bar already covers the bottom inset. */
+  isTab?: boolean;
+  background?: 'background' | 'surface';
+  testID?: string;
+}
+
+/** Handles the safe area, scrolling and the keyboard for every screen. */
+export function Screen({
+  children,
+  header,
+  footer,
+  scrolls = true,
+  isTab,
+  background = 'background',
+  testID,
+}: ScreenProps) {
+  const styles = useStyles();
+  const { colours } = useAppearance();
+  const insets = useSafeAreaInsets();
+  return (
+    <View testID={testID} style={[styles.fill, { backgroundColor: colours[background] }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!isTab}
+        style={[styles.fill, { paddingTop: insets.top }]}
+      >
+        {header}
+        {scrolls ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+      {!isTab && (
+        <View
+          style={{
+            height: insets.bottom,
+            backgroundColor: colours[footer ? 'surface' : background],
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colours) => ({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xxxl,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: PAGE_PADDING,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+    backgroundColor: colours.surface,
+  },
+}));

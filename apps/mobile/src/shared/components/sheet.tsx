@@ -1,0 +1,105 @@
+import {
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { durationMs, PAGE_PADDING, radius, spacing } from '@weft/tokens';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHardwareBack } from '../navigation';
+import { createStyleHook } from '../theme/appearance-context';
+import { IconButton } from './button';
+import { Row } from './layout';
+import { useModalRegistration } from './modal-store';
+import { Text } from './text';
+
+interface SheetProps {
+  title: string;
+  children: ReactNode;
+  /** Called when the user dismisses the sheet. The caller then unmounts it. */
+  onClose(): void;
+}
+
+const ANIMATION_CONFIG = { duration: durationMs.long };
+
+/** A bottom sheet that is open while mounted. `children` render outside the screen's contexts. */
+export function Sheet({ title, children, onClose }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  useHardwareBack(onClose);
+  useModalRegistration();
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      topInset={insets.top + spacing.xxl}
+      // The closing animation after an unmount must not close a sheet that was opened since.
+      onDismiss={() => modalRef.current && onClose()}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+        >
+          <Row>
+            <Text variant="heading" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" variant="secondary" onPress={onClose} />
+          </Row>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStyleHook((colours) => ({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colours.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colours.border,
+  },
+  content: { gap: spacing.md, paddingHorizontal: PAGE_PADDING },
+  title: { flex: 1 },
+}));

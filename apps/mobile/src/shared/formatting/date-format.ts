@@ -1,0 +1,76 @@
+import {
+  addCalendarDays,
+  type CalendarDate,
+  type CalendarMonth,
+  type ClockTime,
+  getYear,
+} from '@weft/domain';
+import { memoize } from 'es-toolkit';
+import { getCalendars } from 'expo-localization';
+
+export const IS_24_HOUR_CLOCK =
+  getCalendars()[0].uses24hourClock ??
+  !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+
+const DATE_FORMATS = {
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  shortDayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  shortDayMonth: { day: 'numeric', month: 'short' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
+  monthYear: { month: 'long', year: 'numeric' },
+  month: { month: 'long' },
+  shortMonth: { month: 'short' },
+  narrowMonth: { month: 'narrow' },
+  time: IS_24_HOUR_CLOCK
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateFormat = keyof typeof DATE_FORMATS;
+
+const REFERENCE_SUNDAY = '2023-01-01';
+
+// Stored dates have no zone. Parsing and formatting both in UTC leaves them unchanged.
+const getFormatter = memoize(
+  (format: DateFormat) =>
+    new Intl.DateTimeFormat(undefined, { ...DATE_FORMATS[format], timeZone: 'UTC' }),
+);
+
+export function formatDate(date: CalendarDate, format: DateFormat): string {
+  return getFormatter(format).format(new Date(`${date}T12:00:00Z`));
+}
+
+export function formatMonth(month: CalendarMonth, format: DateFormat = 'monthYear'): string {
+  return formatDate(`${month}-15`, format);
+}
+
+/** `weekday` is 0 for Sunday. */
+export function formatWeekday(weekday: number, format: DateFormat = 'weekday'): string {
+  return formatDate(addCalendarDays(REFERENCE_SUNDAY, weekday), format);
+}
+
+export function formatTime(time: ClockTime): string {
+  return getFormatter('time').format(new Date(`${REFERENCE_SUNDAY}T${time}:00Z`));
+}
+
+/** Omits the year when it is that of `today`. */
+export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+  return formatDate(date, getYear(date) === getYear(today) ? 'shortDayMonth' : 'shortDayMonthYear');
+}
+
+/** Returns "Today" or "Yesterday", or null for any other date. */
+export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string | null {
+  if (date === today) return 'Today';
+  return date === addCalendarDays(today, -1) ? 'Yesterday' : null;
+}
+
+export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
+  return [...new Set([startDate, endDate])]
+    .map((date) => formatDate(date, 'shortDayMonthYear'))
+    .join(' – ');
+}

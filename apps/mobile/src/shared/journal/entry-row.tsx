@@ -1,0 +1,135 @@
+import {
+  collapseWhitespace,
+  type EntryPreview,
+  resolveMood,
+  type Thread,
+  truncateGraphemes,
+} from '@weft/domain';
+import { radius, spacing } from '@weft/tokens';
+import { compact } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
+import { PixelRatio, View } from 'react-native';
+
+import { Icon } from '../components/icon';
+import { Row } from '../components/layout';
+import { Text } from '../components/text';
+import { Touchable } from '../components/touchable';
+import { formatDate, formatTime, IS_24_HOUR_CLOCK } from '../formatting/date-format';
+import { formatCount } from '../formatting/number-format';
+import { MoodIcon } from '../moods/mood-icon';
+import { createStyleHook, useAppearance } from '../theme/appearance-context';
+import { PhotoImage } from './photo-image';
+import { ThreadChip } from './thread-chip';
+
+interface EntryRowProps {
+  entry: EntryPreview;
+  /** The row shows a chip for each of these that the entry is tagged to. */
+  threads: readonly Thread[];
+  /** Replaces the time in the first column. */
+  dayLabel?: string;
+  /** Draws the rail down to the next row in this colour. */
+  railColour: string | null;
+  /** Replaces the first two lines of the body. */
+  excerpt?: ReactNode;
+  onPress(entryId: string): void;
+}
+
+const MAX_THUMBNAIL_COUNT = 4;
+const MAX_SPOKEN_LENGTH = 160;
+const MARKER_SIZE = 24;
+const DAY_COLUMN_WIDTH = 46;
+const TIME_COLUMN_WIDTH = IS_24_HOUR_CLOCK ? 38 : 56;
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  threads,
+  dayLabel,
+  railColour,
+  excerpt,
+  onPress,
+}: EntryRowProps) {
+  const styles = useStyles();
+  const mood = resolveMood(useAppearance().moodPack, entry);
+  const text = collapseWhitespace(entry.excerpt);
+  const time = formatTime(entry.entryTime);
+  const taggedThreads = threads.filter(({ id }) => entry.threadIds.includes(id));
+  const label = compact([
+    truncateGraphemes(text, MAX_SPOKEN_LENGTH),
+    entry.photoIds.length > 0 && formatCount(entry.photoIds.length, 'photo'),
+    `${formatDate(entry.entryDate, 'dayMonthYear')} ${time}`,
+    mood?.label,
+    entry.conflictSourceId && 'conflict copy',
+    ...taggedThreads.map(({ name }) => name),
+  ]).join(', ');
+  const minWidth = (dayLabel ? DAY_COLUMN_WIDTH : TIME_COLUMN_WIDTH) * PixelRatio.getFontScale();
+
+  return (
+    <Touchable
+      testID="entry-row"
+      label={label}
+      onPress={() => onPress(entry.id)}
+      style={styles.row}
+    >
+      <Text variant="label" colour="textSecondary" style={[styles.time, { minWidth }]}>
+        {dayLabel ?? time}
+      </Text>
+      <View style={styles.markerColumn}>
+        {mood ? <MoodIcon mood={mood} size={MARKER_SIZE} /> : <View style={styles.emptyMarker} />}
+        {railColour ? <View style={[styles.rail, { backgroundColor: railColour }]} /> : null}
+      </View>
+      <View style={styles.content}>
+        {entry.conflictSourceId ? (
+          <Row gap="xs">
+            <Icon name="copy" size={14} colour="accentText" />
+            <Text variant="labelStrong" colour="accentText">
+              conflict copy
+            </Text>
+          </Row>
+        ) : null}
+        {excerpt ??
+          (text ? (
+            <Text variant="entry" numberOfLines={2}>
+              {text}
+            </Text>
+          ) : (
+            entry.photoIds.length === 0 && (
+              <Text variant="italic" colour="textSecondary">
+                {mood?.label ?? 'No text'}
+              </Text>
+            )
+          ))}
+        {entry.photoIds.length > 0 && (
+          <Row gap="xs" wraps>
+            {entry.photoIds.slice(0, MAX_THUMBNAIL_COUNT).map((photoId) => (
+              <PhotoImage key={photoId} photoId={photoId} style={styles.thumbnail} />
+            ))}
+          </Row>
+        )}
+        {taggedThreads.length > 0 && (
+          <Row gap="xs" wraps>
+            {taggedThreads.map((thread) => (
+              <ThreadChip key={thread.id} thread={thread} />
+            ))}
+          </Row>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyleHook((colours) => ({
+  row: { minHeight: 44, flexDirection: 'row', gap: spacing.sm },
+  time: { paddingTop: spacing.xs, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  markerColumn: { width: MARKER_SIZE, alignItems: 'center' },
+  emptyMarker: {
+    width: 12,
+    height: 12,
+    marginVertical: 6,
+    borderWidth: 1.5,
+    borderColor: colours.textSecondary,
+    borderRadius: radius.round,
+  },
+  rail: { flex: 1, width: 2 },
+  content: { flex: 1, gap: 6, paddingTop: 2, paddingBottom: spacing.lg },
+  thumbnail: { width: 60, height: 60, borderRadius: spacing.sm },
+}));

@@ -1,0 +1,25 @@
+import { findNearestMood, MOOD_SCORES } from '@weft/domain';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '../components/layout';
+import { Text } from '../components/text';
+import { useAppearance } from '../theme/appearance-context';
+import { MoodIcon } from './mood-icon';
+
+export function MoodLegend() {
+  const { moodPack } = useAppearance();
+  return (
+    <Row wraps style={styles.legend}>
+      {MOOD_SCORES.map((score) => findNearestMood(moodPack, score)).map((mood) => (
+        <Row key={mood.id} gap="xs">
+          <MoodIcon mood={mood} size={16} />
+          <Text variant="label" colour="textSecondary">
+            {mood.label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ legend: { justifyContent: 'center' } });

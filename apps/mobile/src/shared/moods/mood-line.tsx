@@ -1,0 +1,72 @@
+import { type DateRange, findNearestMood } from '@weft/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { buildCurvePath } from '../illustrations/curve-path';
+import { useAppearance } from '../theme/appearance-context';
+import { calculateMoodPoints, type DayMood } from './mood-points';
+
+interface MoodLineProps extends DateRange {
+  days: readonly DayMood[];
+  lineColour: string;
+  /** Plots the score on the vertical axis. Otherwise the dots lie on a straight line. */
+  isChart?: boolean;
+}
+
+const DOT_RADIUS = 6;
+const INSET = DOT_RADIUS + 2;
+const NEUTRAL_SCORE = 3;
+const LINE_LAYOUT = { height: 2 * INSET, dotSpacing: 17, gridScores: [NEUTRAL_SCORE] };
+const CHART_LAYOUT = { height: 84, dotSpacing: 22, gridScores: [1, NEUTRAL_SCORE, 5] };
+
+/** The thread motif: a coloured line with one mood dot per period that has entries. */
+export function MoodLine({ days, lineColour, isChart, ...range }: MoodLineProps) {
+  const { colours, moodPack } = useAppearance();
+  const [width, setWidth] = useState(0);
+  const { height, dotSpacing, gridScores } = isChart ? CHART_LAYOUT : LINE_LAYOUT;
+  const getY = (score: number) => INSET + ((5 - score) / 4) * (height - 2 * INSET);
+
+  const dots = calculateMoodPoints(days, range, Math.max(2, Math.floor(width / dotSpacing)))
+    .filter(({ meanMoodScore }) => !isChart || meanMoodScore !== null)
+    .map(({ position, meanMoodScore }) => ({
+      x: INSET + position * (width - 2 * INSET),
+      y: getY(meanMoodScore ?? NEUTRAL_SCORE),
+      mood: meanMoodScore === null ? null : findNearestMood(moodPack, meanMoodScore),
+    }));
+  const moodLabels = dots.flatMap(({ mood }) => mood?.label ?? []);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Mood over time: ${moodLabels.join(', ') || 'no moods'}`}
+      style={{ height }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          <Path
+            d={gridScores.map((score) => `M0 ${getY(score)}H${width}`).join('')}
+            stroke={colours.border}
+            strokeDasharray="2 4"
+          />
+          {dots.length > 1 && (
+            <Path d={buildCurvePath(dots)} fill="none" stroke={lineColour} strokeWidth={2} />
+          )}
+          {dots.map(({ x, y, mood }) => (
+            <Circle
+              key={x}
+              cx={x}
+              cy={y}
+              r={mood ? DOT_RADIUS : DOT_RADIUS - 2}
+              fill={mood?.colour ?? colours.surface}
+              stroke={mood ? colours.surface : lineColour}
+              strokeWidth={2}
+            />
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { CalendarDate, ClockTime, FileStore } from '@weft/domain';
+import { type ComponentType, createContext, use } from 'react';
+
+export interface DateTimeInputProps {
+  date: CalendarDate;
+  time: ClockTime;
+  maximumDate: CalendarDate;
+  onChange(date: CalendarDate, time: ClockTime): void;
+}
+
+/** The adapters that presentational components need. */
+export interface PlatformBindings {
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  fileStore: Pick<FileStore, 'getUri'>;
+  /** The locale's first day of the week; 0 is Sunday. */
+  firstWeekday: number;
+}
+
+export const PlatformContext = createContext<PlatformBindings | null>(null);
+
+export function usePlatformBindings(): PlatformBindings {
+  const bindings = use(PlatformContext);
+  if (!bindings) throw new Error('usePlatformBindings requires a PlatformContext ancestor');
+  return bindings;
+}

@@ -1,0 +1,3 @@
+export * from './metrics';
+export * from './themes';
+export * from './typography';
