@@ -1,0 +1,1 @@
+export { EditThreadScreen as default } from '@/features/threads/edit-thread-screen';

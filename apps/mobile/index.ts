@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/root/device-services';
+import { registerApp } from '@/root/register-app';
+
+registerApp(createDeviceServices());

@@ -1,0 +1,2 @@
+export { AppearanceProvider } from './appearance-provider';
+export { AppearanceSettings } from './appearance-settings';

@@ -1,0 +1,65 @@
+import { buildMonthGrid, type CalendarDate, type CalendarMonth, listWeekdays } from '@weft/domain';
+import { spacing } from '@weft/tokens';
+import { keyBy } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+
+import { useDayStatistics } from '@/application/statistics-queries';
+import { useToday } from '@/application/today-store';
+import { Card } from '@/shared/components/card';
+import { Column, Row } from '@/shared/components/layout';
+import { Text } from '@/shared/components/text';
+import { formatWeekday } from '@/shared/formatting/date-format';
+import { usePlatformBindings } from '@/shared/platform-context';
+
+import { DayCell } from './day-cell';
+
+interface MonthGridProps {
+  month: CalendarMonth;
+  selectedDate: CalendarDate;
+  onSelect(date: CalendarDate): void;
+}
+
+export function MonthGrid({ month, selectedDate, onSelect }: MonthGridProps) {
+  const today = useToday();
+  const { firstWeekday } = usePlatformBindings();
+  const statisticsByDate = keyBy(useDayStatistics({ month }).data ?? [], ({ date }) => date);
+  return (
+    <Card style={styles.card}>
+      <Row gap="xs" aria-hidden>
+        {listWeekdays(firstWeekday).map((weekday) => (
+          <Text
+            key={weekday}
+            variant="overline"
+            colour="textSecondary"
+            isCentred
+            style={styles.weekday}
+          >
+            {formatWeekday(weekday, 'narrowWeekday')}
+          </Text>
+        ))}
+      </Row>
+      {buildMonthGrid(month, firstWeekday).map((week, rowIndex) => (
+        <Row key={rowIndex} gap="xs">
+          {week.map((date, columnIndex) => (
+            <Column key={columnIndex} isFlexible>
+              {date !== null && (
+                <DayCell
+                  date={date}
+                  today={today}
+                  statistics={statisticsByDate[date]}
+                  isSelected={date === selectedDate}
+                  onSelect={onSelect}
+                />
+              )}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: spacing.sm },
+  weekday: { flex: 1, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,76 @@
+import { addCalendarMonths, type CalendarMonth, getMonth } from '@weft/domain';
+import { MIN_TOUCH_SIZE, spacing } from '@weft/tokens';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useToday } from '@/application/today-store';
+import { IconButton } from '@/shared/components/button';
+import { Icon } from '@/shared/components/icon';
+import { Row } from '@/shared/components/layout';
+import { Text } from '@/shared/components/text';
+import { Touchable } from '@/shared/components/touchable';
+import { formatMonth } from '@/shared/formatting/date-format';
+
+import { MonthPickerSheet } from './month-picker-sheet';
+
+export function MonthNavigator({
+  month,
+  onChange,
+}: {
+  month: CalendarMonth;
+  onChange(month: CalendarMonth): void;
+}) {
+  const currentMonth = getMonth(useToday());
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectMonth(nextMonth: CalendarMonth) {
+    setIsPickerOpen(false);
+    onChange(nextMonth);
+  }
+
+  return (
+    <Row>
+      <Touchable
+        label={`${formatMonth(month)}, choose a month`}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.monthButton}
+      >
+        <Text variant="heading" maxFontSizeMultiplier={1.5} style={styles.monthName}>
+          {formatMonth(month)}
+        </Text>
+        <Icon name="chevronDown" size={20} />
+      </Touchable>
+      <IconButton
+        icon="chevronLeft"
+        label="Previous month"
+        variant="tonal"
+        onPress={() => onChange(addCalendarMonths(month, -1))}
+      />
+      <IconButton
+        icon="chevronRight"
+        label="Next month"
+        variant="tonal"
+        disabled={month >= currentMonth}
+        onPress={() => onChange(addCalendarMonths(month, 1))}
+      />
+      {isPickerOpen && (
+        <MonthPickerSheet
+          month={month}
+          onSelect={selectMonth}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  monthButton: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  monthName: { flexShrink: 1 },
+});

@@ -1,0 +1,1 @@
+export { confirmDraftDiscard, DISCARD_ERROR_MESSAGE } from './discard-confirmation';

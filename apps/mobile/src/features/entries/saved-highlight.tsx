@@ -1,0 +1,45 @@
+import { durationMs, radius, spacing } from '@weft/tokens';
+import { useEffect } from 'react';
+import Animated, { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { create } from 'zustand';
+
+import { createStyleHook } from '@/shared/theme/appearance-context';
+
+const HIGHLIGHT_DURATION_MS = 1_200;
+
+const useHighlightedEntryId = create<string | null>(() => null);
+
+/** Briefly tints the row of `entryId` in every timeline. */
+export function highlightEntry(entryId: string): void {
+  useHighlightedEntryId.setState(entryId, true);
+  setTimeout(
+    () => useHighlightedEntryId.setState((id) => (id === entryId ? null : id), true),
+    HIGHLIGHT_DURATION_MS + durationMs.long,
+  );
+}
+
+export function SavedHighlight({ entryId }: { entryId: string }) {
+  return useHighlightedEntryId((id) => id === entryId) && <FadingTint />;
+}
+
+function FadingTint() {
+  const opacity = useSharedValue(1);
+  useEffect(
+    () =>
+      opacity.set(withDelay(HIGHLIGHT_DURATION_MS, withTiming(0, { duration: durationMs.long }))),
+    [opacity],
+  );
+  return <Animated.View style={[useStyles().tint, { opacity }]} />;
+}
+
+const useStyles = createStyleHook((colours) => ({
+  tint: {
+    position: 'absolute',
+    top: -6,
+    right: -spacing.sm,
+    bottom: spacing.sm,
+    left: -spacing.sm,
+    borderRadius: radius.button,
+    backgroundColor: colours.primaryContainer,
+  },
+}));

@@ -1,0 +1,109 @@
+import { radius, spacing } from '@weft/tokens';
+import { router } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { Icon } from '@/shared/components/icon';
+import { Text } from '@/shared/components/text';
+import { Touchable } from '@/shared/components/touchable';
+import { playSelectionHaptic } from '@/shared/haptics';
+import { createStyleHook, useAppearance } from '@/shared/theme/appearance-context';
+
+export const TABS = [
+  { name: 'index', label: 'Today', icon: 'book' },
+  { name: 'threads', label: 'Threads', icon: 'thread' },
+  { name: 'calendar', label: 'Calendar', icon: 'calendar' },
+  { name: 'insights', label: 'Insights', icon: 'chart' },
+] as const;
+
+const BAR_HEIGHT = 62;
+const NOTCH_WIDTH = 88;
+const BUTTON_SIZE = 54;
+const NOTCH_PATH = 'M0 .5Q10 .5 10.5 12A33.5 33.5 0 1 0 77.5 12Q78 .5 88 .5';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { colours } = useAppearance();
+
+  function renderTab({ name, label, icon }: (typeof TABS)[number]) {
+    const route = state.routes.find((candidate) => candidate.name === name);
+    const isSelected = route === state.routes[state.index];
+    const colour = isSelected ? 'primary' : 'textSecondary';
+    function selectTab() {
+      playSelectionHaptic();
+      navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+      navigation.navigate(name);
+    }
+    return (
+      <Touchable
+        key={name}
+        role="tab"
+        label={label}
+        aria-selected={isSelected}
+        onPress={selectTab}
+        style={styles.tab}
+      >
+        <Icon name={icon} colour={colour} />
+        <Text
+          variant={isSelected ? 'labelStrong' : 'label'}
+          colour={colour}
+          maxFontSizeMultiplier={1.1}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.bar}>
+        <View role="tablist" style={styles.side}>
+          {TABS.slice(0, 2).map(renderTab)}
+        </View>
+        <View style={styles.notch}>
+          <Svg aria-hidden width={NOTCH_WIDTH} height={BAR_HEIGHT}>
+            <Path d={`${NOTCH_PATH}V${BAR_HEIGHT}H0Z`} fill={colours.surface} />
+            <Path d={NOTCH_PATH} fill="none" stroke={colours.border} />
+          </Svg>
+          <Touchable
+            label="New entry"
+            onPress={() => router.navigate('/entry/new')}
+            style={styles.addButton}
+          >
+            <Icon name="add" size={28} colour="onPrimary" />
+          </Touchable>
+        </View>
+        <View role="tablist" style={styles.side}>
+          {TABS.slice(2).map(renderTab)}
+        </View>
+      </View>
+      <View style={{ height: insets.bottom, backgroundColor: colours.surface }} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colours) => ({
+  bar: { height: BAR_HEIGHT, flexDirection: 'row' },
+  side: {
+    flex: 1,
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+    backgroundColor: colours.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  notch: { width: NOTCH_WIDTH, alignItems: 'center' },
+  addButton: {
+    position: 'absolute',
+    top: -15,
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colours.primary,
+    boxShadow: '0 3px 8px #00000030',
+  },
+}));

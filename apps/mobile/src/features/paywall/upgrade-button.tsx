@@ -1,0 +1,18 @@
+import type { ProFeature } from '@weft/domain';
+import type { ComponentProps } from 'react';
+
+import { useSubscriptionOffer } from '@/application/subscription/subscription-queries';
+import { Button } from '@/shared/components/button';
+
+import { openPaywall } from './paywall-navigation';
+
+interface UpgradeButtonProps extends Omit<ComponentProps<typeof Button>, 'label' | 'onPress'> {
+  feature: ProFeature;
+}
+
+/** Mentions the trial only when the store account is eligible for it. */
+export function UpgradeButton({ feature, ...props }: UpgradeButtonProps) {
+  const trialDayCount = useSubscriptionOffer().data?.trialDayCount;
+  const label = trialDayCount ? `Try Pro free for ${trialDayCount} days` : 'See Weft Pro';
+  return <Button {...props} label={label} onPress={() => openPaywall(feature)} />;
+}

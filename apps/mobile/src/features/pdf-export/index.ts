@@ -1,0 +1,1 @@
+export const ExportPdfButton = (_props: { threadId: string }) => null;

@@ -1,0 +1,2 @@
+export const SyncSettingsRows = () => null;
+export const ConflictNotice = (_props: { entryId: string }) => null;

@@ -1,0 +1,1 @@
+export { InlineThreadCreator } from './inline-thread-creator';

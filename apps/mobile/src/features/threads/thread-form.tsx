@@ -1,0 +1,86 @@
+import {
+  countGraphemes,
+  MAX_THREAD_DESCRIPTION_LENGTH,
+  MAX_THREAD_NAME_LENGTH,
+  type ThreadInput,
+} from '@weft/domain';
+import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { NavigationHeader } from '@/shared/components/headers';
+import { Screen } from '@/shared/components/screen';
+import { TextField } from '@/shared/components/text-field';
+import { ThreadAvatar } from '@/shared/journal/thread-avatar';
+import { useExitConfirmation } from '@/shared/use-exit-confirmation';
+
+import { ColourPicker } from './colour-picker';
+import { EmojiPicker } from './emoji-picker';
+import { getThreadFormErrors } from './thread-form-errors';
+
+interface ThreadFormProps {
+  title: string;
+  defaultInput: ThreadInput;
+  /** The state of the use case that `onSubmit` starts. */
+  submission: { error: Error | null; isPending: boolean; isSuccess: boolean; reset(): void };
+  onSubmit(input: ThreadInput): void;
+}
+
+export function ThreadForm({ title, defaultInput, submission, onSubmit }: ThreadFormProps) {
+  const [changes, setChanges] = useState<Partial<ThreadInput>>({});
+  const input = { ...defaultInput, ...changes };
+  const errors = getThreadFormErrors(submission.error);
+  const isSubmitted = submission.isPending || submission.isSuccess;
+  useExitConfirmation(
+    !isSubmitted && !isEqual(input, defaultInput),
+    'Your changes to this thread will be lost.',
+  );
+
+  function changeInput(nextChanges: Partial<ThreadInput>) {
+    if (submission.error) submission.reset();
+    setChanges({ ...changes, ...nextChanges });
+  }
+
+  const saveButton = (
+    <Button label="Save" size="pill" disabled={isSubmitted} onPress={() => onSubmit(input)} />
+  );
+  return (
+    <Screen header={<NavigationHeader isModal title={title} actions={saveButton} />}>
+      {errors.form ? <Banner tone="error" icon="warning" title={errors.form} /> : null}
+      <View style={styles.avatar}>
+        <ThreadAvatar
+          thread={{ ...input, emoji: input.emoji || (input.name.trim() ? null : '🧵') }}
+          size={72}
+        />
+      </View>
+      <TextField
+        label="Name"
+        placeholder="A person, a goal, a project…"
+        autoFocus={defaultInput.name === ''}
+        value={input.name}
+        hint={`${countGraphemes(input.name)}/${MAX_THREAD_NAME_LENGTH}`}
+        errorMessage={errors.name}
+        onChangeText={(name) => changeInput({ name })}
+      />
+      <ColourPicker colour={input.colour} onChange={(colour) => changeInput({ colour })} />
+      <EmojiPicker
+        emoji={input.emoji}
+        errorMessage={errors.emoji}
+        onChange={(emoji) => changeInput({ emoji })}
+      />
+      <TextField
+        label="Description"
+        placeholder="What is this story about? (optional)"
+        multiline
+        value={input.description ?? ''}
+        hint={`${countGraphemes(input.description ?? '')}/${MAX_THREAD_DESCRIPTION_LENGTH}`}
+        errorMessage={errors.description}
+        onChangeText={(description) => changeInput({ description })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ avatar: { alignItems: 'center' } });

@@ -1,0 +1,28 @@
+import { isRuleViolation, type Thread, type ThreadInput } from '@weft/domain';
+
+import { useAction } from '@/application/query-hooks';
+import { useIsThreadLimitReached } from '@/application/threads/thread-queries';
+import { createThread } from '@/application/threads/thread-use-cases';
+import { openPaywall } from '@/features/paywall';
+
+/** Returns a function that calls `openForm`, at the thread limit only after a purchase. */
+export function useThreadLimitGuard(openForm: () => void): () => void {
+  return useIsThreadLimitReached() ? () => openPaywall('unlimitedThreads', openForm) : openForm;
+}
+
+/** A submission that the limit rejects opens the Paywall and is repeated after a purchase. */
+export function useThreadCreation(onCreated: (thread: Thread) => void) {
+  const creation = useAction(createThread, null);
+
+  function submitThread(input: ThreadInput) {
+    creation.mutate(input, {
+      onSuccess: (thread) => onCreated(thread),
+      onError(error) {
+        if (isRuleViolation(error, 'threadLimitReached'))
+          openPaywall('unlimitedThreads', () => submitThread(input));
+      },
+    });
+  }
+
+  return { creation, submitThread };
+}

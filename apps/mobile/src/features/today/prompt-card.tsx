@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { useStreaks } from '@/application/statistics-queries';
+import { Button } from '@/shared/components/button';
+import { FeatureCard } from '@/shared/components/card';
+import { Icon } from '@/shared/components/icon';
+import { Column, Row } from '@/shared/components/layout';
+import { Text } from '@/shared/components/text';
+import { formatNumber } from '@/shared/formatting/number-format';
+
+export function PromptCard({ hasWrittenToday }: { hasWrittenToday: boolean }) {
+  const streaks = useStreaks().data;
+  return (
+    <FeatureCard>
+      <Column gap="xs">
+        <Row gap="xs">
+          <Icon name="flame" size={18} colour="accentText" />
+          {streaks && (
+            <Text variant="captionStrong" colour="accentText">
+              {streaks.currentStreak > 0
+                ? `${formatNumber(streaks.currentStreak)}-day streak`
+                : 'Start a new streak'}
+            </Text>
+          )}
+        </Row>
+        <Text variant="heading">
+          {hasWrittenToday ? 'Anything else from today?' : 'What’s on your mind today?'}
+        </Text>
+      </Column>
+      <Row wraps>
+        <Button
+          label="Write an entry"
+          icon="edit"
+          onPress={() => router.navigate('/entry/new')}
+          style={styles.writeButton}
+        />
+      </Row>
+    </FeatureCard>
+  );
+}
+
+const styles = StyleSheet.create({ writeButton: { flexGrow: 1 } });

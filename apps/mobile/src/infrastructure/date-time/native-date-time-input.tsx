@@ -1,0 +1,51 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { toInstant, toLocalDateTime } from '@weft/domain';
+import { Platform } from 'react-native';
+
+import { ListGroup, ListRow } from '@/shared/components/list-group';
+import { formatDate, formatTime, IS_24_HOUR_CLOCK } from '@/shared/formatting/date-format';
+import type { DateTimeInputProps } from '@/shared/platform-context';
+import { useAppearance } from '@/shared/theme/appearance-context';
+
+export function NativeDateTimeInput({ date, time, maximumDate, onChange }: DateTimeInputProps) {
+  const { colours, isDark } = useAppearance();
+  const pickerProps = {
+    value: toInstant(date, time),
+    maximumDate: toInstant(maximumDate, '23:59'),
+    onValueChange(_event: unknown, instant: Date) {
+      const { entryDate, entryTime } = toLocalDateTime(instant);
+      onChange(entryDate, entryTime);
+    },
+  };
+
+  if (Platform.OS === 'ios') {
+    return (
+      <DateTimePicker
+        {...pickerProps}
+        mode="datetime"
+        display="inline"
+        accentColor={colours.primary}
+        themeVariant={isDark ? 'dark' : 'light'}
+      />
+    );
+  }
+  // Android has separate dialogs for the date and the time.
+  const openDialog = (mode: 'date' | 'time') =>
+    DateTimePickerAndroid.open({ ...pickerProps, mode, is24Hour: IS_24_HOUR_CLOCK });
+  return (
+    <ListGroup>
+      <ListRow
+        icon="calendar"
+        title="Date"
+        subtitle={formatDate(date, 'full')}
+        onPress={() => openDialog('date')}
+      />
+      <ListRow
+        icon="clock"
+        title="Time"
+        subtitle={formatTime(time)}
+        onPress={() => openDialog('time')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,8 @@
+import type { FileSharer } from '@weft/domain';
+import { shareAsync } from 'expo-sharing';
+
+import { expoFileStore } from './expo-file-store';
+
+export const expoFileSharer: FileSharer = {
+  shareFile: async (path, mimeType) => shareAsync(await expoFileStore.getUri(path), { mimeType }),
+};

@@ -1,0 +1,73 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { ExpoRoot } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { type AppContext, AppContextProvider } from '@/application/app-context';
+import { startBackgroundTasks } from '@/application/startup';
+import { AppearanceProvider } from '@/features/appearance';
+import { RecoveryScreen } from '@/features/navigation/recovery-screen';
+import { type PlatformBindings, PlatformContext } from '@/shared/platform-context';
+
+export type StartupState =
+  | { status: 'loading' }
+  | { status: 'ready'; context: AppContext }
+  | { status: 'failed'; error: unknown };
+
+interface AppRootProps {
+  platformBindings: PlatformBindings;
+  startup: StartupState;
+  onRetry(): void;
+}
+
+const routes = require.context('../../app');
+
+export function AppRoot({ startup, platformBindings, onRetry }: AppRootProps) {
+  useEffect(() => {
+    if (startup.status !== 'loading') hideSplashScreen();
+  }, [startup.status]);
+
+  if (startup.status === 'loading') return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppearanceProvider>
+          {startup.status === 'ready' ? (
+            <PlatformContext value={platformBindings}>
+              <JournalRoot context={startup.context} />
+            </PlatformContext>
+          ) : (
+            <SafeAreaProvider>
+              <RecoveryScreen error={startup.error} onRetry={onRetry} />
+            </SafeAreaProvider>
+          )}
+        </AppearanceProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function JournalRoot({ context }: { context: AppContext }) {
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => void startBackgroundTasks(context));
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') context.events.emit('foregrounded');
+    });
+    return () => {
+      cancelAnimationFrame(frameId);
+      subscription.remove();
+    };
+  }, [context]);
+
+  return (
+    <AppContextProvider value={context}>
+      <QueryClientProvider client={context.queryClient}>
+        <ExpoRoot context={routes} />
+      </QueryClientProvider>
+    </AppContextProvider>
+  );
+}

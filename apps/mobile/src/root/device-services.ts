@@ -1,0 +1,29 @@
+import { getCalendars, Weekday } from 'expo-localization';
+
+import { createStoreBilling } from '@/infrastructure/billing/store-billing';
+import { createDropboxProvider } from '@/infrastructure/cloud/dropbox-provider';
+import { createSentryReporter } from '@/infrastructure/crash-reports/sentry-reporter';
+import { NativeDateTimeInput } from '@/infrastructure/date-time/native-date-time-input';
+import { expoDocumentPicker } from '@/infrastructure/documents/expo-document-picker';
+import { expoFileSharer } from '@/infrastructure/files/expo-file-sharer';
+import { expoFileStore } from '@/infrastructure/files/expo-file-store';
+import { expoPdfExporter } from '@/infrastructure/pdf/expo-pdf-exporter';
+
+import { createPortableServices } from './portable-services';
+import type { AppServices } from './register-app';
+
+export function createDeviceServices(): AppServices {
+  return {
+    ...createPortableServices(),
+    billing: createStoreBilling(),
+    cloud: createDropboxProvider(),
+    crashReporter: createSentryReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
+    documentPicker: expoDocumentPicker,
+    fileSharer: expoFileSharer,
+    fileStore: expoFileStore,
+    // expo-localization numbers weekdays from 1.
+    firstWeekday: (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - 1,
+    pdfExporter: expoPdfExporter,
+    DateTimeInput: NativeDateTimeInput,
+  };
+}

@@ -1,0 +1,17 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '@/application/services';
+import { createNetInfoMonitor } from '@/infrastructure/network/netinfo-monitor';
+import { expoImageEncoder } from '@/infrastructure/photos/expo-image-encoder';
+import { expoSqlDriver } from '@/infrastructure/sqlite/expo-sql-driver';
+
+/** Returns the adapters that run both on a phone and in a browser. */
+export function createPortableServices() {
+  return {
+    clock: { getTime: () => Date.now() },
+    createId: () => randomUUID(),
+    imageEncoder: expoImageEncoder,
+    networkMonitor: createNetInfoMonitor(),
+    sqlDriver: expoSqlDriver,
+  } satisfies Partial<Services>;
+}
