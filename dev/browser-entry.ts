@@ -1,0 +1,37 @@
+import { registerApp } from '@/root/register-app';
+
+import { createBrowserServices } from './browser/browser-services';
+import { acquireTabLock } from './browser/tab-lock';
+import { DEV_SETTINGS, loadDevSettings, updateDevSettings } from './dev-settings';
+import { installDevTools } from './dev-tools';
+import { mountDevPanel } from './panel/dev-panel';
+
+/** Reads a parameter and removes it from the URL, so that a reload does not apply it again. */
+function consumeUrlParameter(name: string): string | null {
+  const url = new URL(location.href);
+  const value = url.searchParams.get(name);
+  if (value !== null) {
+    url.searchParams.delete(name);
+    history.replaceState(history.state, '', url);
+  }
+  return value;
+}
+
+async function startPreview() {
+  await Promise.all([acquireTabLock(), loadDevSettings()]);
+  for (const { name } of DEV_SETTINGS) {
+    const value = consumeUrlParameter(name);
+    if (value !== null) await updateDevSettings({ [name]: value }).catch(console.error);
+  }
+  const seed = consumeUrlParameter('seed');
+  const isPanelOpen = consumeUrlParameter('devtools') !== null;
+
+  registerApp(createBrowserServices(), async (context) => {
+    mountDevPanel(
+      await installDevTools(context, { loadsSampleJournal: seed === 'sample' }),
+      isPanelOpen,
+    );
+  });
+}
+
+void startPreview();

@@ -1,0 +1,43 @@
+import type { Tier } from '@weft/domain';
+
+import type { AppContext } from '@/application/app-context';
+import { refreshEntitlement } from '@/application/subscription/entitlement-store';
+import { useToday } from '@/application/today-store';
+
+import { updateDevSettings } from './dev-settings';
+import type { JournalFile } from './journal/journal-file';
+import { replaceJournal } from './journal/replace-journal';
+
+export interface DevTools {
+  /** Changes dev settings, then behaves as if the app had returned to the foreground. */
+  configure(changes: Record<string, string>): Promise<void>;
+  setTier(tier: Tier): Promise<void>;
+  /** Replaces all entries, threads and tags, and completes onboarding. */
+  loadJournal(journal: JournalFile): Promise<void>;
+  loadSampleJournal(): Promise<void>;
+}
+
+/** Assigns `globalThis.devTools`, whose presence tells automation that the app is ready. */
+export async function installDevTools(
+  context: AppContext,
+  { loadsSampleJournal = false } = {},
+): Promise<DevTools> {
+  const devTools: DevTools = {
+    async configure(changes) {
+      await updateDevSettings(changes);
+      context.events.emit('foregrounded');
+    },
+    async setTier(tier) {
+      await updateDevSettings({ tier });
+      await refreshEntitlement(context);
+    },
+    loadJournal: (journal) => replaceJournal(context, journal),
+    async loadSampleJournal() {
+      const { createSampleJournal } = await import('./journal/sample-journal');
+      await replaceJournal(context, createSampleJournal(useToday.getState()));
+    },
+  };
+  if (loadsSampleJournal) await devTools.loadSampleJournal();
+  Object.assign(globalThis, { devTools });
+  return devTools;
+}

@@ -1,0 +1,113 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      body {
+        display: flex;
+        align-items: center;
+        justify-content: center;
+        background: #f4f1e9;
+        color: #1f2624;
+        font:
+          14px/1.4 system-ui,
+          sans-serif;
+      }
+      #root {
+        display: flex;
+        width: 100%;
+        height: 100%;
+        overflow: clip;
+      }
+      #root * {
+        scrollbar-width: none;
+      }
+      #other-tab-notice {
+        margin: auto;
+        padding: 28px;
+        text-align: center;
+      }
+      #dev-panel {
+        display: none;
+        flex-direction: column;
+        gap: 10px;
+        box-sizing: border-box;
+        padding: 20px;
+        overflow: auto;
+        background: #1b2321;
+        color: #eff1eb;
+        color-scheme: dark;
+      }
+      #dev-panel h1 {
+        margin: 0;
+        font-size: 16px;
+      }
+      #dev-panel label {
+        display: flex;
+        align-items: center;
+        justify-content: space-between;
+      }
+      #dev-panel :is(button, select, input) {
+        box-sizing: border-box;
+        min-width: 140px;
+        padding: 7px 10px;
+        border: 0;
+        border-radius: 8px;
+        background: #2e3936;
+        color: inherit;
+        font: inherit;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #121817;
+          color: #eff1eb;
+        }
+      }
+      @media (width < 760px) {
+        #dev-panel[data-open='true'] {
+          position: fixed;
+          inset: 0;
+          z-index: 1;
+          display: flex;
+        }
+      }
+      @media (width >= 760px) {
+        body {
+          gap: 40px;
+          background: #58635f;
+          color: #eff1eb;
+        }
+        #root {
+          flex: none;
+          width: 390px;
+          height: min(844px, 100% - 40px);
+          border-radius: 28px;
+          box-shadow:
+            0 0 0 8px #0a0f0e,
+            0 24px 60px #0006;
+        }
+        #dev-panel {
+          display: flex;
+          width: 310px;
+          max-height: calc(100vh - 24px);
+          border-radius: 16px;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root">
+      <p id="other-tab-notice" hidden>
+        Weft is open in another tab. Close that tab to continue here.
+      </p>
+    </div>
+  </body>
+</html>

@@ -1,0 +1,5 @@
+import type { CloudProvider } from '@weft/domain';
+
+export function createFakeCloudProvider(): CloudProvider | null {
+  return null;
+}
