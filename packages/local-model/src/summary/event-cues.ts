@@ -1,7 +1,8 @@
-import { mentionsLoss } from './sensitive-text';
+import { DEATH_ALTERNATIVES, mentionsLoss } from './sensitive-text';
 import { compileWordPattern } from './text-patterns';
 
-export type CueKind = 'loss' | 'health' | 'setback' | 'change' | 'milestone' | 'first' | 'insight';
+export type CueKind =
+  'death' | 'loss' | 'health' | 'setback' | 'change' | 'milestone' | 'first' | 'insight';
 
 /** A phrase that marks a sentence as an important event or as growth. */
 export interface Cue {
@@ -16,12 +17,7 @@ function defineCue(kind: CueKind, weight: number, alternatives: string): Cue {
 
 /** In descending order of weight. */
 const CUES = [
-  defineCue(
-    'loss',
-    10,
-    String.raw`died; passed away; miscarried; had a miscarriage; lost the baby; put (?:\w+ )?to sleep
-    murio; fallecio; ha muerto; gestorben; est morte?; est decedee?; morreu; faleceu; e mort[ao]`,
-  ),
+  defineCue('death', 10, DEATH_ALTERNATIVES),
   defineCue(
     'loss',
     7,
@@ -32,14 +28,16 @@ const CUES = [
     'change',
     7,
     String.raw`got (?:engaged|married); (?:is|am|im|are|shes) (?:pregnant|engaged); was born; gave birth
-    proposed to; resigned(?! myself| to); quit my job; handed in my notice; moving day; (?:^|i |we )moved (?:house|in|out)
+    proposed(?= to|[.!])
+    resigned(?! myself| to); quit my job; handed in my notice; moving day; (?:^|i |we )moved (?:house|in|out)
     embarazada; schwanger; enceinte; gravida; incinta`,
   ),
   defineCue(
     'setback',
     7,
     String.raw`made redundant; laid off; (?:got|been|i was) (?:fired|sacked|dumped); lost my job
-    broke up; split up; evict\w+; landlord is selling; burgled; (?:wants|asked for|filed for) (?:a )?divorce`,
+    broke up; (?:husband|wife|partner|boyfriend|girlfriend) (?:has )?left me(?=[.,]|$| today)
+    split up; evict\w+; landlord is selling; burgled; (?:wants|asked for|filed for) (?:a )?divorce`,
   ),
   defineCue(
     'milestone',
@@ -113,17 +111,17 @@ const DISTANT_TIME_PATTERN = compileWordPattern(String.raw`
   tomorrow; next (?:week|month|year); (?:months|years?) ago; last year; in (?:19|20)\d\d
 `);
 
+export function isLossCue(cue: Cue | null | undefined): boolean {
+  return cue?.kind === 'death' || cue?.kind === 'loss';
+}
+
 /** Returns the weightiest cue of `foldedSentence` whose event the sentence reports as real. */
 export function findCue(foldedSentence: string): Cue | null {
   if (foldedSentence.includes('?')) return null;
   for (const cue of CUES) {
     const cueOffset = foldedSentence.search(cue.pattern);
     if (cueOffset < 0 || IRREALIS_PATTERN.test(foldedSentence.slice(0, cueOffset))) continue;
-    if (
-      cue.kind === 'loss'
-        ? mentionsLoss(foldedSentence)
-        : !DISTANT_TIME_PATTERN.test(foldedSentence)
-    )
+    if (isLossCue(cue) ? mentionsLoss(foldedSentence) : !DISTANT_TIME_PATTERN.test(foldedSentence))
       return cue;
   }
   return null;

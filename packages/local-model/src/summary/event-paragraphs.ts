@@ -1,6 +1,7 @@
 import { countDaysBetween } from '@weft/domain';
 import { compact, upperFirst } from 'es-toolkit';
 
+import { isLossCue } from './event-cues';
 import type { Story } from './fact-selection';
 import type { MonthFacts } from './month-facts';
 import type { RankedPassage } from './passage-selector';
@@ -19,8 +20,7 @@ function formatEventTime(
   if (previousDate === undefined) return `On ${day}`;
   const dayCount = countDaysBetween(previousDate, entry.entryDate);
   if (dayCount === 0) return 'That same day';
-  if (events[index - 1]?.cue?.kind === 'loss' && cue?.kind !== 'loss')
-    return `Amid all this, on ${day}`;
+  if (isLossCue(events[index - 1]?.cue) && !isLossCue(cue)) return `Amid all this, on ${day}`;
   if (index > 1) return `And on ${day}`;
   if (dayCount === 1) return 'The next day';
   if (dayCount === MAX_RELATIVE_DAY_COUNT) return 'A week later';

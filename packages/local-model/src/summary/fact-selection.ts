@@ -34,6 +34,7 @@ const MIN_STORY_DAY_COUNT = 7;
 const MAX_QUOTATION_COUNT = 3;
 const NEUTRAL_SCORE = 3;
 const EVENT_VALENCE: Partial<Record<CueKind, number>> = {
+  death: 0,
   loss: 0,
   health: -1,
   setback: -1,

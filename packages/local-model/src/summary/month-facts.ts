@@ -2,6 +2,7 @@ import type { CalendarMonth, ModelEntry, SummaryRequest } from '@weft/domain';
 import { compact, sortBy } from 'es-toolkit';
 
 import { mapInBatches, type Task } from '../scheduling/task-runner';
+import { isLossCue } from './event-cues';
 import {
   MAX_EVENT_COUNT,
   type NotableDay,
@@ -54,7 +55,14 @@ function getTone(screenedEntries: readonly ScreenedEntry[], { level, turn }: Moo
   const endsLow = turn
     ? turn.afterMean < Math.max(turn.beforeMean, MAX_LOW_SCORE)
     : level === 'low';
-  return endsLow || level === 'unknown' || screenedEntries.some((entry) => entry.needsRestraint)
+  // The lowest score can mark an event that no pattern recognises.
+  const hasUnresolvedLow = screenedEntries.some(
+    ({ entry }) => entry.moodScore === 1 && entry.entryDate >= (turn?.date ?? ''),
+  );
+  return endsLow ||
+    hasUnresolvedLow ||
+    level === 'unknown' ||
+    screenedEntries.some((entry) => entry.needsRestraint)
     ? 'restrained'
     : 'open';
 }
@@ -95,7 +103,7 @@ export function* computeMonthFacts(request: SummaryRequest): Task<MonthFacts> {
   const events = selectEvents(selectPassage);
   const followUp = selectFollowUp(selectPassage, events);
   const lossMention =
-    tone !== 'solemn' || events.some(({ cue }) => cue?.kind === 'loss')
+    tone !== 'solemn' || events.some(({ cue }) => isLossCue(cue))
       ? null
       : selectLossMention(selectPassage);
   yield;

@@ -70,6 +70,7 @@ const UNSUPPORTED_CHARACTER_PATTERN = /[^A-Za-zÀ-ž0-9 ,'’£$€-]|[A-Z]{4}|(
 /** Words whose meaning depends on who speaks and when, and chat abbreviations. */
 const DEICTIC_PATTERN = compileWordPattern(String.raw`
   you; your\w*; u; ur; w; bc; v; ppl; tbh; lol; cos; tho; now; here; this; these; yesterday; tomorrow; ago
+  the other (?:day|night|week); lately; recently; used to; always
   (?:last|next) (?:night|week\w*|month|year|time); \w+nt(?<=(?:did|was|could|would|had)nt); (?:mon|tues|wednes|thurs|fri|satur|sun)day
   (?:of|between) us; (?:a|the|coal|gold) mine; and me; me and
 `);
@@ -162,6 +163,7 @@ function convertClause({ text, start }: Sentence, tokens: readonly Token[]): str
       return gap + convertWord(token, index, tokens);
     })
     .join('')
+    .replace(/ +/g, ' ')
     .replace(SAME_DAY_PATTERN, '')
     .replace(/^(\S+) and you\b/, 'you and $1')
     .replaceAll("'", '’');

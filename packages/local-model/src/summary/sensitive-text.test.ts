@@ -24,6 +24,8 @@ describe('withheld entries', () => {
     'I cut my arm again last night and hid it.',
     'For the first time I told someone about the SELF-HARM.',
     'I wish I could go to sleep and never wake up.',
+    'I feel like such a burden and I want it all to stop.',
+    'Used the razor again. Long sleeves tomorrow.',
     'I counted the pills in the cabinet twice.',
     'I don’t want to live like a ghost any longer.',
     'Hoy he pensado otra vez en quitarme la vida y no se lo he dicho a nadie.',
@@ -56,6 +58,10 @@ describe('tone', () => {
       'a funeral with a high mood',
       [...goodRows, [9, 5, 'The funeral was exactly as she wanted it.']],
     ],
+    ['a euphemism for a death', [...goodRows, [9, null, 'We lost Dad this morning.']]],
+    ['another euphemism', [...goodRows, [9, null, 'Mum passed last night.']]],
+    ['the death of a pet', [...goodRows, [9, null, 'Had to put Max down today.']]],
+    ['one day with the lowest score', [...goodRows, [9, 1, 'The letter came.']]],
     ['an illness', [...goodRows, [9, 4, 'Second round of chemo for Dad.']]],
     [
       'low moods',
@@ -71,6 +77,12 @@ describe('tone', () => {
       const summary = await summarizeMonth(buildSummaryRequest(rows, { variantIndex }));
       expect(JSON.stringify(summary)).not.toMatch(CHEERFUL_PATTERN);
     }
+  });
+
+  it('tells a death first', async () => {
+    expect((await summarizeEntry('Grandad died in the night.', 1)).text).toMatch(
+      /^On the 10th, Grandad died in the night\.\n/,
+    );
   });
 
   it('does not treat a flat battery as a death', async () => {

@@ -1,4 +1,4 @@
-import { compileWordPattern, foldText } from './text-patterns';
+import { compileWordPattern, foldText, RELATIVE_SOURCE } from './text-patterns';
 
 /**
  * Self-harm, suicidal thoughts and sexual or domestic violence, in English, Spanish, German, French,
@@ -19,6 +19,11 @@ const WITHHELD_PATTERN = compileWordPattern(String.raw`
   (?:all|too many|count\w+|stockpil\w+|sav\w+ up|bottle of|handful of) (?:\w+ ){0,3}(?:pills|tablets|paracetamol)
   (?:jump|step|throw)\w* (?:myself )?(?:off|from|in front of|under) (?:a|the) (?:bridge|roof|building|cliff|train|balcony|platform)
   (?:dark|darkest|intrusive) thoughts; (?:think\w*|thoughts?) (?:about|of) (?:dying|death); goodbye (?:note|letter)s?
+  (?:a|such a) burden; hat(?:e|ed|ing) (?:myself|my life|being alive); worthless; no way out; sleep forever
+  (?:it all|everything|the pain) (?:to|would) (?:just )?(?:stop|end|be over); (?:the|no) point (?:of|in|to) (?:anything|life|me)
+  (?:the|a|my) (?:razor|blade); razors; long sleeves; fresh (?:cuts|scars); (?:days|weeks|months) clean; give up on life
+  (?:driv|swerv|crash)\w* (?:\w+ ){0,2}(?:into|off) (?:a |the )?(?:wall|tree|bridge|cliff|oncoming)
+  samaritans; crisis (?:line|team); hotline; safety plan; (?:tired|sick) of (?:living|being alive)
   (?:made|make|making) myself (?:sick|throw up|bleed); purg(?:ed|ing); noose
   raped?; sexual\w* (?:assault|abus)\w*; molest\w*; (?:he|she) (?:hit|beat|choked|abused) me
   matarme; me (?:quiero|voy a) (?:matar|morir); (?:quiero|quisiera|queria|ganas de) (?:morir\w*|desaparecer)
@@ -38,18 +43,27 @@ const WITHHELD_PATTERN = compileWordPattern(String.raw`
 /** Uses of the words for death and illness that concern neither. */
 const FIGURATIVE_PATTERN = compileWordPattern(
   String.raw`
-  (?:phone|battery|laptop|computer|car|engine|boiler|fridge|printer|wifi|plants?|seedlings?|fire|wind|conversation|nearly|almost|i) (?:\w+ )?died
+  (?:phone|battery|laptop|computer|car|engine|boiler|fridge|printer|wifi|plants?|seedlings?|fire|wind|conversation|character|nearly|almost|i) (?:\w+ )?died
   died (?:down|out|back|laughing); dying (?:to|for); stroke of; (?:swim\w*|breast|back|every|each) stroke`,
   'g',
 );
 
+/** The alternatives that report a death, including euphemisms. */
+export const DEATH_ALTERNATIVES = String.raw`
+  died; passed away; (?:was|were|been) killed; miscarried; had a miscarriage; lost the baby
+  (?:^|i |we )lost (?:my |our )?(?:${RELATIVE_SOURCE}|best friend)
+  (?:${RELATIVE_SOURCE}|he|she) (?:is dead|(?:has )?(?:passed|slipped away)(?=[.,]|$| (?:this|last|today|yesterday|peacefully|in (?:his|her|the)) ?))
+  put (?:\w+ ){1,2}down(?<=to put (?!it|the (?:phone|book))(?:\w+ ){1,2}down); (?:was|be|had to) put (?:\w+ )?to sleep
+  murio; fallecio; ha muerto; gestorben; est morte?; est decedee?; morreu; faleceu; e mort[ao]
+`;
+
 const LOSS_PATTERN = compileWordPattern(String.raw`
-  died; dying; passed away; (?:his|her|their|\w+s) (?:death|ashes|grave); death of; funerals?; grief
-  griev(?:e|ed|ing); bereave\w+; mourning; miscarr\w+; stillb\w+; hospice; cremat\w+; lost the baby
-  put (?:\w+ )?to sleep; euthani\w+; lost (?:my|our) (?:mum|mom|dad|mother|father|wife|husband|son|daughter|brother|sister)
-  murio; ha muerto; fallec\w+; entierro; luto; gestorben; verstorben; starb; beerdigung; trauer\w*
-  est morte?; decede\w*; deces; obseques; lenterrement; deuil; morreu; falec\w+; enterro; velorio
-  e mort[ao]; funerale; lutto
+  ${DEATH_ALTERNATIVES}
+  dying; (?:his|her|their|\w+s) (?:death|ashes|grave); death of; funerals?; grief
+  griev(?:e|ed|ing); bereave\w+; mourning; miscarr\w+; stillb\w+; hospice; cremat\w+
+  euthani\w+; (?:lost|losing) (?:my |our )?${RELATIVE_SOURCE}
+  fallec\w+; entierro; luto; verstorben; starb; beerdigung; trauer\w*
+  decede\w*; deces; obseques; lenterrement; deuil; falec\w+; enterro; velorio; funerale; lutto
 `);
 
 const ILLNESS_PATTERN = compileWordPattern(String.raw`

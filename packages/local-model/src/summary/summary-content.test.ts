@@ -158,6 +158,11 @@ describe('summarizeMonth', () => {
     expect(text).toMatch(/chess.*(?:a change from the month before|A month earlier).*yoga/i);
   });
 
+  it('does not report a subject as faded while its thread continues', async () => {
+    const request = listSampleRequests('2027-01-20').find(({ month }) => month === '2026-10');
+    expect((await summarizeMonth(request)).text.match(/pottery/gi)).toHaveLength(1);
+  });
+
   it('claims no mood when none is recorded', async () => {
     const entries = decemberRequest.entries.map((entry) => ({ ...entry, moodScore: null }));
     const summary = await summarizeMonth({ ...decemberRequest, entries });

@@ -14,10 +14,11 @@ function writeText(facts: MonthFacts, selectVariant: VariantSelector): string {
   const themes = describeThemes(facts, selectVariant);
   const events = describeEvents(facts, selectVariant);
   const growth = describeGrowth(facts, selectVariant);
-  const opening =
-    themes.length + events.length <= MAX_MERGED_SENTENCE_COUNT
-      ? [[...themes, ...events]]
-      : [themes, events];
+  // A death is told before anything else that the month was about.
+  const hasDeath = facts.events.some(({ cue }) => cue?.kind === 'death');
+  const isBrief = themes.length + events.length <= MAX_MERGED_SENTENCE_COUNT;
+  const paragraphs = hasDeath ? [events, themes] : [themes, events];
+  const opening = isBrief && !hasDeath ? [paragraphs.flat()] : paragraphs;
   const otherParagraphCount = [...opening, growth].filter(
     (sentences) => sentences.length > 0,
   ).length;

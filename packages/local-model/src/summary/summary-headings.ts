@@ -98,6 +98,9 @@ export function writeQuestion(facts: MonthFacts, selectVariant: VariantSelector)
   const generalQuestions = [
     `What do you remember of ${monthName} that you didn’t write down?`,
     `Which day of ${monthName} has stayed with you?`,
+    `What from ${monthName} would you like to remember a year from now?`,
+    `Who mattered most to you in ${monthName}?`,
+    `What surprises you, reading ${monthName} back?`,
   ] as const;
   if (tone === 'solemn') return selectVariant(...generalQuestions);
   if (mood.turn) {
@@ -108,19 +111,23 @@ export function writeQuestion(facts: MonthFacts, selectVariant: VariantSelector)
       `Looking back, what was different after ${day}?`,
     );
   }
-  const [question = generalQuestions[0], ...otherQuestions] = [
+  const specificQuestions = [
     story &&
       `When you think about ${story.theme.phrase} now, what feels different from a month ago?`,
     tone === 'open' &&
       highDay &&
-      `What was it about ${formatDay(highDay.date)} that you would like more of in ${nextName}?`,
+      selectVariant(
+        `What was it about ${formatDay(highDay.date)} that you would like more of in ${nextName}?`,
+        `What would a day like ${formatDay(highDay.date)} look like in ${nextName}?`,
+        `What made ${formatDay(highDay.date)} such a good day?`,
+      ),
     insight && `Does what you wrote on ${formatDay(insight.entry.entryDate)} still feel true?`,
     fadedTheme && `Where do things stand with ${fadedTheme.phrase} now?`,
     tone === 'open' &&
       story &&
       `What do you hope to be writing about ${story.theme.phrase} by the end of ${nextName}?`,
   ].filter((candidate) => typeof candidate === 'string');
-  return selectVariant(question, ...otherQuestions, generalQuestions[1]);
+  return selectVariant(selectVariant(...generalQuestions), ...specificQuestions);
 }
 
 export function writeQuotationsHeading(

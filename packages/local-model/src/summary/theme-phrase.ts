@@ -32,6 +32,14 @@ function isProperNoun(name: string, bodies: readonly string[]): boolean {
   const wordClass = getWordClass(foldedWord);
   if (wordClass === 'placeName' || (wordClass === 'properName' && firstWord.length > 2))
     return true;
+  // A writer who uses no capitals gives no other sign that an unlisted word is a name.
+  if (
+    !wordClass &&
+    name === firstWord &&
+    bodies.some((body) => body.includes(foldedWord) && !/[A-Z]/.test(body)) &&
+    !/(?:ing|s)$/.test(name)
+  )
+    return true;
   const isUsedMidSentence = (body: string) =>
     body
       .split(` ${name}`)

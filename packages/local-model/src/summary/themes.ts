@@ -1,5 +1,5 @@
 import type { ModelEntry, ModelThread, TextRange } from '@weft/domain';
-import { intersection, orderBy } from 'es-toolkit';
+import { intersection, orderBy, sumBy } from 'es-toolkit';
 
 import { findRecurringSubjects } from '../discovery/recurring-subjects';
 import type { Task } from '../scheduling/task-runner';
@@ -32,6 +32,8 @@ const MIN_THEME_ENTRY_COUNT = 2;
 /** Fewer entries than this say nothing about what a month lacks. */
 const MIN_COMPARABLE_ENTRY_COUNT = 5;
 const MIN_CHANGED_ENTRY_COUNT = 3;
+/** A longer previous month is sampled, because analysing it would double the run time. */
+const MAX_PREVIOUS_TEXT_LENGTH = 12_000;
 const MAX_OVERLAP_SHARE = 0.6;
 
 function isCoveredBy(subject: Theme, theme: Theme): boolean {
@@ -71,7 +73,11 @@ function* listDiscoveredThemes(
   bodies: readonly string[],
   isEnglish: boolean,
 ): Task<Theme[]> {
-  const subjects = yield* findRecurringSubjects([...previousEntries, ...entries], {
+  const stride = Math.ceil(
+    sumBy(previousEntries, ({ body }) => body.length) / MAX_PREVIOUS_TEXT_LENGTH,
+  );
+  const previousSample = previousEntries.filter((_, index) => index % stride === 0);
+  const subjects = yield* findRecurringSubjects([...previousSample, ...entries], {
     minEntryCount: MIN_THEME_ENTRY_COUNT,
     maxSubjectCount: MAX_SUBJECT_COUNT,
   });
@@ -137,8 +143,15 @@ export function* computeThemeFacts(
       theme.entryIds.length >= MIN_CHANGED_ENTRY_COUNT &&
       isAbsent(theme, theme.previousEntryIds, previousEntries),
   );
+  const isContinued = ({ name, previousEntryIds }: Theme) =>
+    themes.some(
+      (theme) =>
+        foldText(theme.name) === foldText(name) ||
+        intersection(theme.previousEntryIds, previousEntryIds).length > previousEntryIds.length / 2,
+    );
   const fadedTheme = candidates.find(
     (theme) =>
+      !isContinued(theme) &&
       theme.previousEntryIds.length >= MIN_CHANGED_ENTRY_COUNT &&
       isAbsent(theme, theme.entryIds, entries),
   );
