@@ -106,3 +106,8 @@ CREATE TABLE `sync_queue` (
 	`change_count` integer DEFAULT 1 NOT NULL,
 	PRIMARY KEY(`record_type`, `record_id`)
 );
+--> statement-breakpoint
+CREATE TABLE `thread_merges` (
+	`thread_id` text PRIMARY KEY NOT NULL,
+	`merged_into_id` text NOT NULL
+);

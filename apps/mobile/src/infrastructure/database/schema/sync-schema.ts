@@ -11,3 +11,9 @@ export const syncQueue = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.recordType, table.recordId] })],
 );
+
+/** The `mergedIntoId` of thread tombstones. */
+export const threadMerges = sqliteTable('thread_merges', {
+  threadId: text().primaryKey(),
+  mergedIntoId: text().notNull(),
+});

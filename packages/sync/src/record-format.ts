@@ -1,0 +1,86 @@
+import { type Entry, entrySchema, idSchema, PHOTO_DIRECTORY, threadSchema } from '@weft/domain';
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+
+export const RECORD_FORMAT_VERSION = 1;
+
+export const FILE_LOCATIONS = {
+  entry: { directory: 'entries', extension: 'json' },
+  thread: { directory: 'threads', extension: 'json' },
+  photo: { directory: PHOTO_DIRECTORY, extension: 'jpg' },
+  erasure: { directory: 'erasures', extension: 'json' },
+} as const;
+export type FileType = keyof typeof FILE_LOCATIONS;
+export type RecordType = Extract<FileType, 'entry' | 'thread'>;
+
+const threadRecordSchema = threadSchema.extend({
+  /** On the tombstone of a thread with a duplicate name, the thread that received its tags. */
+  mergedIntoId: idSchema.optional(),
+});
+export type ThreadRecord = z.infer<typeof threadRecordSchema>;
+
+const envelopeSchema = z.object({
+  formatVersion: z.literal(RECORD_FORMAT_VERSION),
+  versionVector: z.record(idSchema, z.int().positive()).default({}),
+});
+const newerEnvelopeSchema = z.object({ formatVersion: z.number().gt(RECORD_FORMAT_VERSION) });
+
+/** Maps a device id to the sequence number of its latest upload that a version includes. */
+export type VersionVector = Record<string, number>;
+
+export type RecordProblem = 'corrupt' | 'newerFormat';
+export type ParsedRecord<Value> =
+  { status: 'valid'; value: Value; versionVector: VersionVector } | { status: RecordProblem };
+
+export function getFilePath(type: FileType, id: string): string {
+  const { directory, extension } = FILE_LOCATIONS[type];
+  return `${directory}/${id}.${extension}`;
+}
+
+/** Returns null unless `path` is exactly what `getFilePath` returns for a valid id. */
+export function parseFilePath(path: string): { type: FileType; id: string } | null {
+  const id = path.slice(path.indexOf('/') + 1, path.lastIndexOf('.'));
+  const fileTypes = Object.keys(FILE_LOCATIONS) as FileType[];
+  const type = fileTypes.find((fileType) => getFilePath(fileType, id) === path);
+  return type && idSchema.safeParse(id).success ? { type, id } : null;
+}
+
+function serializeRecord(fields: object, versionVector?: VersionVector): Uint8Array {
+  const record = { formatVersion: RECORD_FORMAT_VERSION, ...fields, versionVector };
+  return new TextEncoder().encode(JSON.stringify(record));
+}
+
+function parseRecord<Value extends { id: string }>(
+  schema: z.ZodType<Value>,
+  bytes: Uint8Array,
+  expectedId: string,
+): ParsedRecord<Value> {
+  const [, json] = attempt((): unknown =>
+    JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)),
+  );
+  const envelope = envelopeSchema.safeParse(json);
+  if (!envelope.success) {
+    return { status: newerEnvelopeSchema.safeParse(json).success ? 'newerFormat' : 'corrupt' };
+  }
+  const { data: value } = schema.safeParse(json);
+  if (value?.id !== expectedId) return { status: 'corrupt' };
+  return { status: 'valid', value, versionVector: envelope.data.versionVector };
+}
+
+export function serializeEntry(entry: Entry, versionVector?: VersionVector): Uint8Array {
+  return serializeRecord(entrySchema.parse(entry), versionVector);
+}
+
+export function serializeThread(thread: ThreadRecord, versionVector?: VersionVector): Uint8Array {
+  return serializeRecord(threadRecordSchema.parse(thread), versionVector);
+}
+
+/** `expectedId` is the id in the file's path. A record with another id is corrupt. */
+export function parseEntry(bytes: Uint8Array, expectedId: string): ParsedRecord<Entry> {
+  return parseRecord(entrySchema, bytes, expectedId);
+}
+
+/** `expectedId` is the id in the file's path. A record with another id is corrupt. */
+export function parseThread(bytes: Uint8Array, expectedId: string): ParsedRecord<ThreadRecord> {
+  return parseRecord(threadRecordSchema, bytes, expectedId);
+}
