@@ -16,6 +16,8 @@ const NOUN_CLASSES = `top act animal artifact attribute body cognition communica
   shape state substance time`.split(/\s+/);
 /** A word is a noun when at least this share of its tagged uses in WordNet are nouns. */
 const MIN_NOUN_SHARE = 0.15;
+/** A word is a name when at most this share of its uses are not, as for "Japan". */
+const MAX_COMMON_SHARE_OF_NAME = 0.25;
 /** The hyponyms of these senses form the class `pursuit`: sports, games, crafts, arts and studies. */
 const PURSUIT_SENSE_KEYS = new Set([
   'sport%1:04:00::',
@@ -30,6 +32,7 @@ const PURSUIT_SENSE_KEYS = new Set([
   'needlework%1:04:00::',
   'farming%1:04:00::',
   'musical_instrument%1:06:00::',
+  'music_genre%1:10:00::',
   'discipline%1:09:00::',
 ]);
 /** A pursuit is one of the first senses of a word with few senses. */
@@ -82,9 +85,14 @@ function readSenses(): Sense[] {
   });
 }
 
+/** An untagged sense counts as half a use. */
+function countUses(senses: Sense[]): number {
+  return sumBy(senses, (sense) => sense.tagCount + 0.5);
+}
+
 function getWordClass(senses: Sense[]): string {
   const commonSenses = senses.filter((sense) => !sense.isProperNoun);
-  if (commonSenses.length === 0) {
+  if (countUses(commonSenses) <= countUses(senses) * MAX_COMMON_SHARE_OF_NAME) {
     const nounClass = minBy(senses, (sense) => sense.senseNumber)?.nounClass;
     return nounClass === 'location' ? 'placeName' : nounClass === 'time' ? 'time' : 'properName';
   }
@@ -93,7 +101,6 @@ function getWordClass(senses: Sense[]): string {
     commonSenses.some((sense) => sense.isPursuit)
   )
     return 'pursuit';
-  const countUses = (subset: Sense[]) => sumBy(subset, (sense) => sense.tagCount + 0.5);
   const getShare = (synsetType: number) =>
     countUses(commonSenses.filter((sense) => sense.synsetType === synsetType)) /
     countUses(commonSenses);

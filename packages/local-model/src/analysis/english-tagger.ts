@@ -3,7 +3,7 @@ import model from 'wink-eng-lite-web-model';
 import winkNLP, { type ItsFunction } from 'wink-nlp';
 
 import { type Task, visitInBatches } from '../scheduling/task-runner';
-import { getWordClass } from './lexicon';
+import { getRarity, getWordClass } from './lexicon';
 import { followsSubject, isCapitalized, startsClause, type Token, type WordTag } from './tokens';
 import { parseWordSet } from './word-list';
 
@@ -11,6 +11,7 @@ import { parseWordSet } from './word-list';
 const nlp = winkNLP(model, ['pos']);
 
 const TOKENS_PER_CHUNK = 250;
+const MIN_UNCOMMON_RARITY = 11;
 const TAG_BY_PART_OF_SPEECH: Partial<Record<string, WordTag>> = {
   NOUN: 'noun',
   PROPN: 'properNoun',
@@ -31,9 +32,20 @@ const NEGATION_PATTERN = /n't$|^(?:ca|could|did|do|does|had|has|have|is|was|wo|w
 const PLURAL_PATTERN = /^.{3,}[^siu']s$/;
 
 /** The tagger leaves the plural of a rare or capitalized noun as its lemma. */
-function toSingular(lemma: string): string {
-  if (!lemma.endsWith('s') || getWordClass(lemma)) return lemma;
-  return PLURAL_PATTERN.test(lemma) ? lemma.slice(0, -1) : lemma;
+export function toSingular(lemma: string): string {
+  if (!lemma.endsWith('s') || !PLURAL_PATTERN.test(lemma)) return lemma;
+  const singular = lemma.slice(0, -1);
+  const wordClass = getWordClass(lemma);
+  const isInvariant =
+    wordClass === 'pursuit' || wordClass === 'properName' || wordClass === 'placeName';
+  return isInvariant || getRarity(lemma) < getRarity(singular) ? lemma : singular;
+}
+
+/** The tagger's context rules can turn such a word into a function word. */
+function isUncommonWord(form: string): boolean {
+  return (
+    getRarity(form) >= MIN_UNCOMMON_RARITY && (getWordClass(form) ?? 'modifier') !== 'modifier'
+  );
 }
 
 function formatTaggerInput(token: Token): string {
@@ -49,6 +61,8 @@ function applyTag(token: Token, partOfSpeech: string, lemma: string | undefined)
   }
   const isFunctionWord = MISTAGGED_FUNCTION_WORDS.has(token.form);
   token.tag = isFunctionWord ? 'function' : (TAG_BY_PART_OF_SPEECH[partOfSpeech] ?? 'function');
+  if (token.tag === 'function' && !isFunctionWord && isUncommonWord(token.form))
+    token.tag = 'untagged';
   // The tagger's lemma keeps diacritics, which `form` has removed.
   if (lemma !== undefined && lemma !== token.text.toLowerCase()) token.lemma = lemma.toLowerCase();
   if (token.tag === 'noun' || token.tag === 'properNoun') token.lemma = toSingular(token.lemma);

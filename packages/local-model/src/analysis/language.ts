@@ -8,7 +8,7 @@ import { parseWordSet } from './word-list';
 
 /** The languages without a tagger, with franc's ISO 639-3 code for each. */
 const FRANC_CODES = { es: 'spa', de: 'deu', fr: 'fra', pt: 'por', it: 'ita' } as const;
-export const STEMMED_LANGUAGES = ['es', 'de', 'fr', 'pt', 'it'] as const;
+const STEMMED_LANGUAGES = ['es', 'de', 'fr', 'pt', 'it'] as const;
 
 /** `other` is an unsupported language, and `undetermined` a text that is too short to identify. */
 export const LANGUAGES = ['en', ...STEMMED_LANGUAGES, 'other', 'undetermined'] as const;
@@ -18,11 +18,18 @@ const STOP_WORDS = new Map<Language, ReadonlySet<string>>(
   STEMMED_LANGUAGES.map((language) => [language, new Set(stopWordsByLanguage[language])]),
 );
 
-/** English function words that are rare in other Latin-script languages. */
+/** The stop words of unsupported languages that franc mistakes for supported ones. */
+const SIMILAR_STOP_WORDS = (['af', 'ca', 'da', 'nl', 'no', 'ro', 'sv'] as const).map(
+  (language) => new Set(stopWordsByLanguage[language]),
+);
+const ENGLISH_STOP_WORDS = new Set(stopWordsByLanguage.en);
+/** Frequent English words that are rare in other Latin-script languages. */
 const ENGLISH_MARKERS = parseWordSet(`
   the and with that this it my but she they you his them our not from were been would could
-  about after which what when then there just got went did didnt didn't dont don't can't very
-  some out up off into again today was had her for
+  about after which what when then there just got went did didnt dont cant very
+  some out up off into again today
+  bought brought came drank drove felt found gave kept left lost made ran said saw slept
+  spent swam thought told took tried woke wrote
 `);
 const MIN_ENGLISH_MARKER_SHARE = 0.12;
 const MIN_ENGLISH_WORD_SHARE = 0.6;
@@ -42,38 +49,53 @@ export function isStopWord(token: Token, language: Language): boolean {
 
 function isEnglishWord({ form }: Token): boolean {
   const stem = form.replace(/(?:ing|ed|es|s)$/, '');
-  return ENGLISH_MARKERS.has(form) || [form, stem, `${stem}e`].some(getWordClass);
+  if (ENGLISH_MARKERS.has(form) || ENGLISH_STOP_WORDS.has(form)) return true;
+  return [form, stem, `${stem}e`, stem.replace(/(.)\1$/, '$1')].some(getWordClass);
+}
+
+function getWordShare(tokens: readonly Token[], words: ReadonlySet<string>): number {
+  return getShare(tokens, (token) => words.has(token.text.toLowerCase()));
+}
+
+/** Returns the stemmed languages whose stop words are frequent in `tokens`, most frequent first. */
+function rankStemmedLanguages(tokens: readonly Token[]) {
+  return STEMMED_LANGUAGES.map((language) => ({
+    language,
+    share: getShare(tokens, (token) => isStopWord(token, language)),
+  }))
+    .filter(({ share }) => share >= MIN_STOP_WORD_SHARE)
+    .sort((first, second) => second.share - first.share);
+}
+
+/** Recognizes notes such as "Frost. Lentil soup.", which have no function words. */
+function isTerseEnglish(tokens: readonly Token[]): boolean {
+  const longTokens = tokens.filter((token) => token.form.length > 2);
+  const share = getShare(longTokens, isEnglishWord);
+  return (
+    share === 1 ||
+    (share >= MIN_ENGLISH_WORD_SHARE && rankStemmedLanguages(longTokens).length === 0)
+  );
+}
+
+/** Requires that stop words and franc's trigrams agree. */
+function identifyLanguage(tokens: readonly Token[], text: string): Language {
+  const francScores = new Map(francAll(text.slice(0, SAMPLE_LENGTH)));
+  const candidate = rankStemmedLanguages(tokens).find(
+    ({ language }) => (francScores.get(FRANC_CODES[language]) ?? 0) >= MIN_FRANC_SCORE,
+  );
+  const share = candidate?.share ?? getWordShare(tokens, ENGLISH_STOP_WORDS);
+  if (SIMILAR_STOP_WORDS.some((words) => getWordShare(tokens, words) > share)) return 'other';
+  return candidate?.language ?? (francScores.get('eng') === 1 ? 'en' : 'other');
 }
 
 /** Identifies the language of `text` from its first words. `tokens` are the words of `text`. */
 export function detectLanguage(text: string, tokens: readonly Token[]): Language {
   const sample = tokens.slice(0, SAMPLE_TOKEN_COUNT);
+  if (getWordShare(sample, ENGLISH_MARKERS) >= MIN_ENGLISH_MARKER_SHARE) return 'en';
   const sampleText = sample.map((token) => token.text).join(' ');
-  const isShort = text.length < MIN_IDENTIFIABLE_LENGTH;
-  const markerCount = sample.filter((token) => ENGLISH_MARKERS.has(token.form)).length;
-  if (markerCount >= Math.max(1, sample.length * MIN_ENGLISH_MARKER_SHARE)) return 'en';
-  if (sample.length < SAMPLE_TOKEN_COUNT && sampleText.length <= text.length * MIN_LATIN_SHARE) {
-    return isShort ? 'undetermined' : 'other';
-  }
-
-  const candidates = STEMMED_LANGUAGES.map((language) => ({
-    language,
-    share: getShare(sample, (token) => isStopWord(token, language)),
-  }))
-    .filter(({ share }) => share >= MIN_STOP_WORD_SHARE)
-    .sort((first, second) => second.share - first.share);
-  const longTokens = sample.filter((token) => token.form.length > 2);
-  if (getShare(longTokens, isEnglishWord) >= MIN_ENGLISH_WORD_SHARE) {
-    const hasForeignStopWords = candidates.some(
-      ({ language }) =>
-        getShare(longTokens, (token) => isStopWord(token, language)) >= MIN_STOP_WORD_SHARE,
-    );
-    if (!hasForeignStopWords || longTokens.every(isEnglishWord)) return 'en';
-  }
-  if (isShort) return 'undetermined';
-
-  const francScores = new Map(francAll(sampleText.slice(0, SAMPLE_LENGTH)));
-  const isPlausible = (francCode: string) => (francScores.get(francCode) ?? 0) >= MIN_FRANC_SCORE;
-  const candidate = candidates.find(({ language }) => isPlausible(FRANC_CODES[language]));
-  return candidate?.language ?? (francScores.get('eng') === 1 ? 'en' : 'other');
+  const isLatinScript =
+    sample.length === SAMPLE_TOKEN_COUNT || sampleText.length > text.length * MIN_LATIN_SHARE;
+  if (isLatinScript && isTerseEnglish(sample)) return 'en';
+  if (text.length < MIN_IDENTIFIABLE_LENGTH) return 'undetermined';
+  return isLatinScript ? identifyLanguage(sample, sampleText) : 'other';
 }

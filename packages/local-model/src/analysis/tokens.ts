@@ -3,7 +3,7 @@ import type { TextRange } from '@weft/domain';
 import type { Task } from '../scheduling/task-runner';
 import { parseWordSet } from './word-list';
 
-/** `untagged` is a content word of a language that has no part-of-speech tagger. */
+/** `untagged` is a content word whose part of speech is unknown. */
 export const WORD_TAGS = [
   'function',
   'noun',

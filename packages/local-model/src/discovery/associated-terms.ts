@@ -1,21 +1,23 @@
 import { getRarity, getWordClass } from '../analysis/lexicon';
+import { isTaggedAsNoun } from '../analysis/noun-context';
 import type { Word } from '../analysis/tokens';
 import { filterInBatches, type Task } from '../scheduling/task-runner';
-import { type Corpus, type CorpusEntry, findMentions } from './corpus';
-import { groupByEntry, type Matches, sampleEvenly } from './mentions';
-import { isKnownName } from './people/name-usage';
-import { getTermSpecificity, isTaggedAsNoun } from './phrases/noun-usage';
+import { type Corpus, type CorpusEntry, findMentions, type Mention } from './corpus';
+import { groupByEntry, isMostlyEnglish, type Matches, sampleEvenly } from './mentions';
+import { classifyName, isKnownName } from './people/name-usage';
+import { getTermSpecificity } from './phrases/noun-usage';
 import { correctForChance } from './ranking/overlap';
 
 /** A name or an uncommon noun that is concentrated in a set of entries. */
 export interface AssociatedTerm {
   term: string;
-  /** True for a proper noun, and for a word that the lexicon does not list. */
+  /** True for a proper noun, and for an English word that the lexicon does not list. */
   isName: boolean;
   /** The share of the term's entries that are in the set, corrected for chance. */
   precision: number;
   /** The share of the set that has the term. */
   recall: number;
+  sharedEntryCount: number;
   matches: Matches;
 }
 
@@ -30,6 +32,11 @@ function isInformative(word: Word, { language }: CorpusEntry): boolean {
   return (
     getRarity(word.lemma) >= MIN_RARITY && getTermSpecificity(word.lemma, language === 'en') > 0
   );
+}
+
+function isNameTerm(term: string, sample: readonly Mention[]): boolean {
+  if (isMostlyEnglish(sample) && (isKnownName(term) || !getWordClass(term))) return true;
+  return classifyName(term, sample) !== null;
 }
 
 /** Returns the vocabulary that sets `entries` apart from the rest of `corpus`. */
@@ -51,7 +58,8 @@ export function* findAssociatedTerms(
   for (const [term, entryCount] of entryCounts) {
     const recall = entryCount / sample.length;
     if (entryCount < MIN_SHARED_ENTRY_COUNT || recall < MIN_RECALL) continue;
-    const matches = yield* groupByEntry(yield* findMentions(corpus, term));
+    const mentions = yield* findMentions(corpus, term);
+    const matches = yield* groupByEntry(mentions);
     const sharedEntries = yield* filterInBatches(matches.keys(), (entry) => entries.has(entry));
     const precision = correctForChance(
       sharedEntries.length / matches.size,
@@ -60,7 +68,8 @@ export function* findAssociatedTerms(
     if (precision >= MIN_PRECISION)
       associatedTerms.push({
         term,
-        isName: isKnownName(term) || !getWordClass(term),
+        isName: isNameTerm(term, sampleEvenly(mentions)),
+        sharedEntryCount: sharedEntries.length,
         precision,
         recall,
         matches,

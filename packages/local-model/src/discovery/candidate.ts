@@ -1,6 +1,9 @@
 import type { Topic } from '../taxonomy/taxonomy';
 import type { Matches } from './mentions';
 
+/** Bounds the memory that a stage retains and the number of pairs that a later stage compares. */
+export const MAX_CANDIDATE_COUNT = 120;
+
 /** A subject that could become a thread. */
 export interface Candidate {
   /** Identifies the subject across runs. */
@@ -34,4 +37,16 @@ export function getTopicKey(topic: Topic): string {
 /** Returns true when `candidate` is one person or animal. */
 export function isIndividual({ kind, topic }: Candidate): boolean {
   return kind === 'person' || topic?.category === 'individual';
+}
+
+/** Returns the weighted number of entries that `candidate` matches. */
+export function getSupport({ weight, matches }: Candidate): number {
+  return weight * matches.size;
+}
+
+/** Returns the MAX_CANDIDATE_COUNT of `candidates` with the most support. */
+export function selectBestSupported(candidates: readonly Candidate[]): Candidate[] {
+  return [...candidates]
+    .sort((first, second) => getSupport(second) - getSupport(first))
+    .slice(0, MAX_CANDIDATE_COUNT);
 }

@@ -1,4 +1,4 @@
-import type { ModelEntry, TextRange } from '@weft/domain';
+import type { ModelEntry } from '@weft/domain';
 
 import type { Language } from '../analysis/language';
 import type { TextAnalysis } from '../analysis/text-analysis';

@@ -1,5 +1,5 @@
 import type { TextRange } from '@weft/domain';
-import { maxBy } from 'es-toolkit';
+import { maxBy, uniq } from 'es-toolkit';
 
 import { getShare } from '../analysis/share';
 import { startsClause, type Word } from '../analysis/tokens';
@@ -10,7 +10,7 @@ import { appendToGroup, type CorpusEntry, type Mention } from './corpus';
 export type Matches = Map<CorpusEntry, Mention[]>;
 
 /** Statistics of a word's usage are taken from at most this many mentions. */
-const SAMPLE_SIZE = 100;
+const SAMPLE_SIZE = 50;
 const MAX_SENTENCE_WORD_COUNT = 20;
 /** Further mentions of one subject in one entry change no decision. */
 export const MAX_MENTIONS_PER_ENTRY = 20;
@@ -123,5 +123,20 @@ export function areOverlapping(first: Mention, second: Mention): boolean {
   return (
     first.wordIndex < second.wordIndex + second.wordCount &&
     second.wordIndex < first.wordIndex + first.wordCount
+  );
+}
+
+/** Returns the distinct forms of the first words of `mentions`. */
+export function listForms(mentions: readonly Mention[]): (string | undefined)[] {
+  return uniq(mentions.map((mention) => getFirstWord(mention)?.form));
+}
+
+/** Returns a sample of the mentions of the word that all of `matches` have, or null without one. */
+export function findConstantMentions(matches: Matches): Mention[] | null {
+  const sample = sampleEvenly([...matches.values()]);
+  const mode = findMode(sample.flatMap(listForms));
+  if (mode?.count !== sample.length) return null;
+  return sample.flatMap(
+    (mentions) => mentions.find((mention) => getFirstWord(mention)?.form === mode.value) ?? [],
   );
 }

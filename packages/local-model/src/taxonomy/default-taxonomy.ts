@@ -14,21 +14,20 @@ import { WORK_DOMAINS } from './areas/work-topics';
 import { IDIOMS } from './idioms';
 import { compileTaxonomy } from './taxonomy';
 
-export const DEFAULT_TAXONOMY = compileTaxonomy(
-  [
-    ...ARTS_DOMAINS,
-    ...COMMUNITY_DOMAINS,
-    ...EXERCISE_DOMAINS,
-    ...FAMILY_DOMAINS,
-    ...HEALTH_DOMAINS,
-    ...HOME_DOMAINS,
-    ...LEARNING_DOMAINS,
-    ...LEISURE_DOMAINS,
-    ...NATURE_DOMAINS,
-    ...RELATIONSHIPS_DOMAINS,
-    ...SPORTS_DOMAINS,
-    ...WELLBEING_DOMAINS,
-    ...WORK_DOMAINS,
-  ],
-  IDIOMS,
-);
+export const DOMAIN_DEFINITIONS = [
+  ...ARTS_DOMAINS,
+  ...COMMUNITY_DOMAINS,
+  ...EXERCISE_DOMAINS,
+  ...FAMILY_DOMAINS,
+  ...HEALTH_DOMAINS,
+  ...HOME_DOMAINS,
+  ...LEARNING_DOMAINS,
+  ...LEISURE_DOMAINS,
+  ...NATURE_DOMAINS,
+  ...RELATIONSHIPS_DOMAINS,
+  ...SPORTS_DOMAINS,
+  ...WELLBEING_DOMAINS,
+  ...WORK_DOMAINS,
+];
+
+export const DEFAULT_TAXONOMY = compileTaxonomy(DOMAIN_DEFINITIONS, IDIOMS);

@@ -1,5 +1,6 @@
 import { upperFirst } from 'es-toolkit';
 
+import { getWordClass } from '../../analysis/lexicon';
 import { isCapitalized, type Word } from '../../analysis/tokens';
 import { filterInBatches, type Task } from '../../scheduling/task-runner';
 import { type Candidate, createTermCandidate } from '../candidate';
@@ -14,12 +15,11 @@ import {
   hasForm,
   sampleEvenly,
 } from '../mentions';
-import { GIVEN_NAMES } from './given-names';
-import { classifyName } from './name-usage';
+import { classifyName, isKnownName } from './name-usage';
 import { CONVENTIONAL_NAMES, HONORIFICS } from './name-vocabulary';
 
 export const PERSON_WEIGHT = 1;
-const OTHER_NAME_WEIGHT = 0.85;
+const OTHER_NAME_WEIGHT = 0.9;
 /** A title has the full name when this share of the mentions has it. */
 const MIN_FULL_NAME_SHARE = 0.5;
 
@@ -43,17 +43,21 @@ function extendToFullName(mention: Mention): Mention {
   };
 }
 
-function formatName(sample: readonly Mention[]): string {
-  const fullName = findMode(sample.map(extendToFullName).map(getMentionText));
+/** Returns null for the common part of several names, such as "Street", unless it is a surname. */
+function formatName(sample: readonly Mention[], isPerson: boolean): string | null {
+  const fullName = findMode(sample.map(extendToFullName).map(getMentionText).map(upperFirst));
   const isUsual = fullName !== undefined && fullName.count >= sample.length * MIN_FULL_NAME_SHARE;
-  const name = (isUsual ? fullName : findMode(sample.map(getMentionText)))?.value ?? '';
-  return name.split(' ').map(upperFirst).join(' ');
+  const name = isUsual ? fullName : isPerson ? findMode(sample.map(getMentionText)) : undefined;
+  return name?.value.split(' ').map(upperFirst).join(' ') ?? null;
 }
 
 /** Returns the mentions of `form` with a possessive "s" and no apostrophe, as in "at priyas". */
 function* findBarePossessives(corpus: Corpus, form: string): Task<Mention[]> {
   const possessiveForm = `${form}s`;
-  const isUnambiguous = GIVEN_NAMES.has(form) && !GIVEN_NAMES.has(possessiveForm);
+  const isUnambiguous =
+    (isKnownName(form) || !getWordClass(form)) &&
+    !isKnownName(possessiveForm) &&
+    !getWordClass(possessiveForm);
   return isUnambiguous ? yield* findMentions(corpus, possessiveForm) : [];
 }
 
@@ -71,10 +75,11 @@ export function* findNameCandidate(
   const usage = formMentions.length > 0 && classifyName(term, sampleEvenly(formMentions));
   if (!usage) return null;
   const mentions = yield* filterInBatches(formMentions, usage.isNameMention);
-  if (mentions.length === 0) return null;
+  const name = formatName(sampleEvenly(mentions), usage.kind === 'person');
+  if (name === null) return null;
   return createTermCandidate({
     kind: usage.kind,
-    name: formatName(sampleEvenly(mentions)),
+    name,
     terms: [term],
     weight: usage.kind === 'person' ? PERSON_WEIGHT : OTHER_NAME_WEIGHT,
     matches: yield* groupByEntry(mentions.concat(yield* findBarePossessives(corpus, term))),

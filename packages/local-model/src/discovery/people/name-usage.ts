@@ -1,4 +1,5 @@
 import { getWordClass } from '../../analysis/lexicon';
+import { isUsedAsNoun } from '../../analysis/noun-context';
 import { getShare } from '../../analysis/share';
 import { followsSubject, isCapitalized } from '../../analysis/tokens';
 import { parseWordSet } from '../../analysis/word-list';
@@ -58,7 +59,11 @@ function isCapitalizedMidClause(mention: Mention): boolean {
 }
 
 function hasDeterminer(mention: Mention): boolean {
-  return followsDeterminer(mention) || getPreviousWord(mention)?.tag === 'adjective';
+  const previousWord = getPreviousWord(mention);
+  return (
+    followsDeterminer(mention) ||
+    (previousWord?.tag === 'adjective' && !hasForm(previousWord, WORDS_BEFORE_PERSON))
+  );
 }
 
 function hasPersonContext(mention: Mention): boolean {
@@ -90,8 +95,16 @@ function isHomonymName(mention: Mention, usesCapitals: boolean): boolean {
   );
 }
 
+function performsAction(mention: Mention): boolean {
+  return (
+    hasForm(getNextWord(mention), WORDS_AFTER_PERSON) &&
+    isUsedAsNoun(mention.entry.words, mention.wordIndex)
+  );
+}
+
 /** Returns true when `sample` uses a word without informative capitals as it would use a name. */
 function isUsedAsPerson(sample: readonly Mention[], isOrdinaryWord: boolean): boolean {
+  if (isOrdinaryWord && sample.filter(performsAction).length < MIN_EVIDENCE_COUNT) return false;
   const contexts = sample.filter(
     (mention) => hasPersonContext(mention) || (!isOrdinaryWord && isAgent(mention)),
   );
@@ -100,11 +113,8 @@ function isUsedAsPerson(sample: readonly Mention[], isOrdinaryWord: boolean): bo
     Math.min(MIN_EVIDENCE_COUNT, sample.length),
     sample.length * MIN_UNCAPITALIZED_CONTEXT_SHARE,
   );
-  const actions = sample.filter((mention) => hasForm(getNextWord(mention), WORDS_AFTER_PERSON));
   return (
-    contexts.length >= minContextCount &&
-    actions.length >= (isOrdinaryWord ? MIN_EVIDENCE_COUNT : 0) &&
-    getShare(sample, hasDeterminer) <= MAX_DETERMINER_SHARE
+    contexts.length >= minContextCount && getShare(sample, hasDeterminer) <= MAX_DETERMINER_SHARE
   );
 }
 

@@ -1,5 +1,5 @@
 import { filterInBatches, type Task } from '../../scheduling/task-runner';
-import type { Candidate } from '../candidate';
+import { type Candidate, selectBestSupported } from '../candidate';
 import { mergeMatches } from '../mentions';
 import { GIVEN_NAMES, NICKNAME_GROUPS } from './given-names';
 
@@ -7,8 +7,6 @@ const MIN_SHORT_FORM_LENGTH = 3;
 /** "Ben" is short for "Benjamin", but "Dan" and "Dana" are two people. */
 const MIN_OMITTED_LENGTH = 3;
 const DIMINUTIVE_SUFFIX_PATTERN = /^.?(?:y|ie)$/;
-/** Only the most mentioned people are compared with each other. */
-const MAX_COMPARED_COUNT = 150;
 /** Two names are two people when more than this share of the rarer one's entries has both. */
 const MAX_SHARED_SHARE = 0.6;
 
@@ -32,10 +30,7 @@ function findAlias(people: readonly Candidate[], name: string): Candidate | unde
 /** Merges the candidates of each person's names, under the name that the writer uses most. */
 export function* mergeNicknames(people: readonly Candidate[]): Task<Candidate[]> {
   const mergedPeople: Candidate[] = [];
-  const sortedPeople = [...people].sort(
-    (first, second) => second.matches.size - first.matches.size,
-  );
-  for (const person of sortedPeople.slice(0, MAX_COMPARED_COUNT)) {
+  for (const person of selectBestSupported(people)) {
     yield;
     const alias = findAlias(mergedPeople, person.terms[0] ?? '');
     const sharedEntries = yield* filterInBatches(alias?.matches.keys() ?? [], (entry) =>

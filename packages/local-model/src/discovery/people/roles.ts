@@ -23,6 +23,9 @@ const MIN_COOCCURRENCE_COUNT = 2;
 /** A lower share makes the role's entries possible matches. */
 const MIN_POSSIBLE_COOCCURRENCE_SHARE = 0.2;
 
+/** Roles are sought among this many of the most mentioned people. */
+const MAX_ROLE_HOLDER_COUNT = 30;
+
 function isOwnRelation(mention: Mention): boolean {
   const distance = getPreviousWord(mention)?.tag === 'adjective' ? 2 : 1;
   const kind = getDeterminerKind(mention, distance);
@@ -77,6 +80,7 @@ function* findRoleHolder(
 /** Adds the entries that mention a person by role alone, such as "my brother", to that person. */
 export function* resolveRoles(corpus: Corpus, people: readonly Candidate[]): Task<Candidate[]> {
   const resolvedPeople = people.map((person) => ({ ...person }));
+  const recurringPeople = resolvedPeople.slice(0, MAX_ROLE_HOLDER_COUNT);
   for (const role of ROLES) {
     const roleMentions = yield* filterInBatches(
       yield* findMentions(corpus, role),
@@ -84,7 +88,7 @@ export function* resolveRoles(corpus: Corpus, people: readonly Candidate[]): Tas
     );
     const holder =
       roleMentions.length > 0 &&
-      (yield* findRoleHolder(resolvedPeople, sampleEvenly(roleMentions)));
+      (yield* findRoleHolder(recurringPeople, sampleEvenly(roleMentions)));
     if (!holder) continue;
     const { person, isCertain } = holder;
     const field = isCertain ? 'matches' : 'possibleMatches';

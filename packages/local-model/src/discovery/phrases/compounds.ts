@@ -1,17 +1,18 @@
-import { getRarity } from '../../analysis/lexicon';
+import { getRarity, getWordClass } from '../../analysis/lexicon';
+import { isGerund, isTaggedAsNoun } from '../../analysis/noun-context';
 import type { Word } from '../../analysis/tokens';
 import { type Task, visitInBatches } from '../../scheduling/task-runner';
 import { appendToGroup, type Mention } from '../corpus';
 import { getPreviousWord, hasForm } from '../mentions';
 import { CONVENTIONAL_NAMES } from '../people/name-vocabulary';
-import { COMPOUND_LINKERS, isGerund, isTaggedAsNoun } from './noun-usage';
+import { COMPOUND_LINKERS } from './noun-usage';
 
 /** A more frequent adjective describes its noun ("long day") and forms no term ("stained glass"). */
 const MIN_ADJECTIVE_RARITY = 12;
 
 function isModifier(word: Word): boolean {
   if (CONVENTIONAL_NAMES.has(word.form)) return false;
-  if (isTaggedAsNoun(word)) return true;
+  if (isTaggedAsNoun(word) || getWordClass(word.form) === 'substance') return true;
   const isParticiple = word.tag === 'verb' && (isGerund(word) || word.form === word.lemma);
   return (word.tag === 'adjective' || isParticiple) && getRarity(word.form) >= MIN_ADJECTIVE_RARITY;
 }

@@ -5,7 +5,7 @@ import { parseWordSet } from '../../analysis/word-list';
  * Nouns that recur in any journal without being its subject. The lexicon's frequencies come from
  * news and encyclopedia text, in which many of them are rare.
  */
-export const EVERYDAY_ENGLISH_WORDS = parseWordSet(`
+const EVERYDAY_ENGLISH_WORDS = parseWordSet(`
   thing stuff something nothing anything everything someone somebody everyone everybody anyone nobody
   bit lot sort kind way rest half couple pair bunch pile load piece part side end edge corner middle
   top bottom front back spot place reason idea point fact plan list note entry journal diary log update
@@ -33,12 +33,16 @@ export const EVERYDAY_ENGLISH_WORDS = parseWordSet(`
   bus tram train taxi cab car traffic parking queue ticket seat street road lane pavement sidewalk path
   park shop store supermarket cafe pub bar bakery pharmacy library office town neighborhood lobby
   weather rain drizzle sun sunshine sunlight sunset sunrise sky cloud wind breeze fog mist frost snow
-  ice storm puddle mud air heat cold dark moon star tree leaf grass flower hill
+  ice storm thunder puddle mud air heat cold dark moon star tree leaf grass flower hill
   nap bedtime sleep walk stroll stretch stretching scrolling shopping hug kiss smile laugh tear sigh
   breath headache cough man woman guy girl boy lady bloke kid folk person people stranger idiot mate
   friend colleague coworker neighbor customer driver meeting spreadsheet paperwork deadline
-  min mins hr hrs sec wk yr ppl lb lbs kg km mg ml oz quid buck shit crap hell
+  tired exhausted awake quiet busy min mins hr hrs sec wk yr ppl lb lbs kg km mg ml oz quid buck shit crap hell
 `);
+
+export function isEverydayWord(lemma: string): boolean {
+  return EVERYDAY_ENGLISH_WORDS.has(lemma);
+}
 
 /** The stems of such nouns in Spanish, German, French, Portuguese and Italian. */
 export const EVERYDAY_STEMS: ReadonlySet<string> = new Set(
@@ -51,6 +55,8 @@ export const EVERYDAY_STEMS: ReadonlySet<string> = new Set(
   comida cena desayuno almuerzo cafe pan agua vino cerveza compra super tienda ropa bolsa lluvia sol frio
   calor mano cara ojo ojos cabeza pie pies ganas idea final principio lado mitad medio media euro siesta sueno
   tele serie pelicula lavadora ducha palabra nombre sitio resto falta miedo suerte razon tema problema senor
+  hombre mujer chico chica amigo amiga pregunta voz aire luz cielo ciudad barrio parque paseo vuelta
+  camino punto plan caso forma gusto prisa pena cuarto habitacion suelo plato sopa numero pareja
 
   tag tage tagen woche wochenende monat jahr stunde minute zeit uhr mal morgen vormittag mittag nachmittag abend nacht
   montag dienstag mittwoch donnerstag freitag samstag sonntag januar februar marz april mai juni juli
@@ -58,7 +64,9 @@ export const EVERYDAY_STEMS: ReadonlySet<string> = new Set(
   bett couch kuche tisch tur fenster straße auto bus bahn zug handy telefon nachricht essen abendessen
   mittagessen fruhstuck kaffee tee brot kuchen suppe nudeln pizza wasser wein bier einkauf supermarkt wasche regen sonne
   schnee wetter hand hande auge kopf fuß lust idee ende anfang seite halfte ruhe pause schlaf film wort angst
-  gluck gefuhl thema frage problem weg stuck rest spaziergang bisschen
+  gluck gefuhl thema frage problem weg stuck rest spaziergang bisschen stelle platz ort teil grund art name moment blick
+  gesicht stimme gedanke laune satz punkt fall luft himmel licht zimmer boden tasche jacke stadt mann
+  frau kind freund freundin geld euro liste plan termin antwort schluss
 
   jour journee semaine week weekend mois an ans annee heure temps fois matin matinee midi soir soiree nuit
   lundi mardi mercredi jeudi vendredi samedi dimanche janvier fevrier mars avril juin juillet aout
@@ -66,17 +74,21 @@ export const EVERYDAY_STEMS: ReadonlySet<string> = new Set(
   porte fenetre rue voiture train portable telephone message photo repas diner dejeuner the pain eau vin
   soupe pates courses lessive pluie soleil froid main yeux tete pied envie debut cote moitie sieste mot peur
   chance sujet question moment coup air besoin place
+  homme femme ami amie voix ciel lumiere ville quartier parc tour route chemin point cas facon raison
+  probleme liste nom salle chambre sac verre bout fond suite retour reste plupart
 
   feira segunda terca quarta quinta sexta janeiro fevereiro marco maio junho julho setembro outubro
   novembro dezembro manha noite fim vezes coisa pessoa cozinha porta janela rua carro onibus autocarro celular
   telemovel mensagem jantar almoco cha pao vinho mercado roupa chuva mao maos olho cabeca vontade ideia sono
   filme palavra medo sorte banho
+  homem mulher pergunta voz ceu cidade bairro passeio volta caminho ponto plano jeito quarto chao
 
   giorno giornata settimana mese anno ora ore mattina mattinata stamattina pomeriggio sera serata stasera notte lunedi
   martedi mercoledi giovedi venerdi sabato domenica gennaio febbraio aprile maggio giugno luglio settembre
   ottobre dicembre letto divano cucina tavolo finestra strada macchina treno messaggio pranzo
   colazione caffe pane pasta acqua birra spesa pioggia sole freddo caldo occhi testa piedi voglia
   inizio meta sonno parola paura doccia
+  uomo donna amico amica domanda voce aria luce citta quartiere parco passeggiata giro stanza borsa
 `),
   ].map(stemWord),
 );
@@ -89,4 +101,4 @@ export const OCCASION_NOUNS = parseWordSet(`
 `);
 
 /** Lemmas of the verbs that take a pursuit as their object. */
-export const PURSUIT_VERBS = parseWordSet('practice practise play learn study try go do');
+export const PURSUIT_VERBS = parseWordSet('practice practise practised play learn study try go do');

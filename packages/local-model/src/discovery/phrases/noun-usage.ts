@@ -1,24 +1,22 @@
+import { minBy } from 'es-toolkit';
+
 import { getRarity, getWordClass, type WordClass } from '../../analysis/lexicon';
+import { hasNounContext, isGerund, isTaggedAsNoun } from '../../analysis/noun-context';
 import { getShare } from '../../analysis/share';
 import { isCapitalized, type Word } from '../../analysis/tokens';
 import { parseWordSet } from '../../analysis/word-list';
-import type { Mention } from '../corpus';
+import type { Corpus, Mention } from '../corpus';
 import { followsDeterminer } from '../determiners';
 import { getFirstWord, getNextWord, getPreviousWord, hasForm } from '../mentions';
 import { CONVENTIONAL_NAMES } from '../people/name-vocabulary';
-import {
-  EVERYDAY_ENGLISH_WORDS,
-  EVERYDAY_STEMS,
-  OCCASION_NOUNS,
-  PURSUIT_VERBS,
-} from './everyday-words';
+import { isEverydayWord, EVERYDAY_STEMS, OCCASION_NOUNS, PURSUIT_VERBS } from './everyday-words';
 
 /** The prepositions that join a compound in the Romance languages. */
 export const COMPOUND_LINKERS = parseWordSet('de d di');
 
 /** What each class of noun adds to the rarity of a word. A class that is absent is no subject. */
 const BONUS_BY_WORD_CLASS: Partial<Record<WordClass, number>> = {
-  pursuit: 2,
+  pursuit: 3,
   act: 0,
   animal: 0,
   artifact: 0,
@@ -41,16 +39,18 @@ const BONUS_BY_WORD_CLASS: Partial<Record<WordClass, number>> = {
 };
 /** Added in proportion to the mentions with a context such as "X class" or "practised X". */
 const PURSUIT_CONTEXT_BONUS = 3;
+/**
+ * A long journal repeats nouns by chance. Each doubling of its words per entry that mentions the
+ * noun, beyond REFERENCE_WORD_COUNT, costs SPARSITY_PENALTY.
+ */
+const REFERENCE_WORD_COUNT = 150;
+const SPARSITY_PENALTY = 0.6;
 /** Without frequency data, a stem's length stands for its rarity: frequent words are short. */
-const STEM_BASE_RARITY = 10.5;
-const STEM_RARITY_PER_LETTER = 0.5;
+const STEM_BASE_RARITY = 11;
+const STEM_RARITY_PER_LETTER = 0.35;
 const MAX_STEM_RARITY = 14;
-/** A gerund that the lexicon does not list as a noun needs a verb of this rarity. */
+/** The gerund of a more frequent verb, such as "worrying", is no subject by itself. */
 const MIN_GERUND_RARITY = 12;
-const WORDS_BEFORE_VERB = parseWordSet(
-  `i he she we they you it who which am 'm im are were be been keep kept not so very too`,
-);
-const WORDS_AFTER_VERB = parseWordSet('the a an my his me him them us myself been');
 const MIN_TERM_LENGTH = 3;
 const NON_NOUN_PATTERN = /^\d|(?:ed|ly|ish|est)$/;
 
@@ -63,12 +63,31 @@ function hasPursuitContext(mention: Mention): boolean {
   );
 }
 
-export function isGerund({ form }: Word): boolean {
-  return form.endsWith('ing');
+function isEnglishNounMention(mention: Mention, word: Word, term: string): boolean {
+  // The tagger's guess for a gerund or an unknown word needs the support of its neighbours.
+  const isGuess = isGerund(word) || !getWordClass(term);
+  if (
+    isGuess &&
+    !hasNounContext(mention.entry.words, mention.wordIndex) &&
+    !hasPursuitContext(mention)
+  )
+    return false;
+  if (getWordClass(term) === 'pursuit') return true;
+  if (isGerund(word)) {
+    return (
+      word.form === term &&
+      (followsDeterminer(mention) || getRarity(toGerundBase(word)) >= MIN_GERUND_RARITY)
+    );
+  }
+  // The singular of a name that ends in "s" is no word.
+  const isName = !!getPreviousWord(mention) && isCapitalized(word) && word.form !== term;
+  return !isName && word.lemma === term && (isTaggedAsNoun(word) || hasPursuitContext(mention));
 }
 
-export function isTaggedAsNoun({ tag }: Word): boolean {
-  return tag === 'noun' || tag === 'properNoun' || tag === 'untagged';
+/** Returns the verb of a gerund, which the tagger leaves inflected unless it tags it as a verb. */
+function toGerundBase({ form, lemma }: Word): string {
+  const stem = form.slice(0, -'ing'.length);
+  return minBy([lemma, stem, `${stem}e`, stem.replace(/(.)\1$/, '$1')], getRarity) ?? lemma;
 }
 
 /** Returns true when `mention` shows the index term `term` in use as a noun. */
@@ -78,17 +97,7 @@ export function isNounMention(mention: Mention, term: string): boolean {
   const previousWord = getPreviousWord(mention);
   switch (mention.entry.language) {
     case 'en':
-      if (
-        hasForm(previousWord, WORDS_BEFORE_VERB) ||
-        hasForm(getNextWord(mention), WORDS_AFTER_VERB)
-      )
-        return false;
-      // The singular of a name that ends in "s" is no word.
-      if (previousWord && isCapitalized(word) && word.form !== term) return false;
-      if (!isGerund(word)) return word.lemma === term && isTaggedAsNoun(word);
-      return (
-        word.form === term && (!!getWordClass(term) || getRarity(word.lemma) >= MIN_GERUND_RARITY)
-      );
+      return isEnglishNounMention(mention, word, term);
     case 'de':
       return word.lemma === term && previousWord !== undefined && isCapitalized(word);
     default:
@@ -107,14 +116,19 @@ export function getTermSpecificity(term: string, isEnglish: boolean): number {
     );
     return EVERYDAY_STEMS.has(term) ? 0 : rarity;
   }
-  if (EVERYDAY_ENGLISH_WORDS.has(term)) return 0;
+  if (isEverydayWord(term)) return 0;
   const wordClass = getWordClass(term);
   if (!wordClass) return NON_NOUN_PATTERN.test(term) ? 0 : getRarity(term);
   const bonus = BONUS_BY_WORD_CLASS[wordClass];
   return bonus === undefined ? 0 : getRarity(term) + bonus;
 }
 
-/** Returns what the contexts in `sample` add to the specificity of its term or compound. */
-export function getContextBonus(sample: readonly Mention[]): number {
-  return PURSUIT_CONTEXT_BONUS * getShare(sample, hasPursuitContext);
+/** Returns what its usage adds to the specificity of a subject that `entryCount` entries mention. */
+export function getUsageBonus(
+  corpus: Corpus,
+  sample: readonly Mention[],
+  entryCount: number,
+): number {
+  const sparsity = Math.max(0, Math.log2(corpus.wordCount / entryCount / REFERENCE_WORD_COUNT));
+  return PURSUIT_CONTEXT_BONUS * getShare(sample, hasPursuitContext) - SPARSITY_PENALTY * sparsity;
 }

@@ -1,10 +1,10 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { type Task, visitInBatches } from '../../scheduling/task-runner';
 import { type AssociatedTerm, findAssociatedTerms } from '../associated-terms';
 import type { Candidate } from '../candidate';
-import { appendToGroup, type Corpus, type CorpusEntry, type Mention } from '../corpus';
-import { findMode, getFirstWord, type Matches, mergeMatches, sampleEvenly } from '../mentions';
+import { appendToGroup, type Corpus, type CorpusEntry } from '../corpus';
+import { findConstantMentions, listForms, mergeMatches } from '../mentions';
 
 /** An entry with this much evidence from associated terms and weak keywords is a match. */
 const MIN_MATCH_EVIDENCE = 0.6;
@@ -15,16 +15,6 @@ const COMMON_NOUN_FACTOR = 0.6;
 
 function getTermEvidence({ isName, precision }: AssociatedTerm): number {
   return isName ? precision : precision * COMMON_NOUN_FACTOR;
-}
-
-function listLemmas(mentions: readonly Mention[]): (string | undefined)[] {
-  return uniq(mentions.map((mention) => getFirstWord(mention)?.lemma));
-}
-
-/** A writer who uses the same word in every match would have used it in a further entry too. */
-function isAlwaysNamed(matches: Matches): boolean {
-  const sample = sampleEvenly([...matches.values()]);
-  return findMode(sample.flatMap(listLemmas))?.count === sample.length;
 }
 
 /**
@@ -40,13 +30,15 @@ export function* expandCandidate(corpus: Corpus, candidate: Candidate): Task<Can
     });
   }
 
-  const canMatch = candidate.topic?.category === 'story' && !isAlwaysNamed(candidate.matches);
+  // A writer who uses the same word in every match would have used it in a further one too.
+  const canMatch =
+    candidate.topic?.category === 'story' && !findConstantMentions(candidate.matches);
   const matches = yield* mergeMatches(candidate.matches);
   const possibleMatches = yield* mergeMatches(candidate.possibleMatches);
   yield* visitInBatches(termsByEntry, ([entry, terms]) => {
     const weakMentions = candidate.possibleMatches.get(entry) ?? [];
     const evidence =
-      sumBy(terms, getTermEvidence) + listLemmas(weakMentions).length * WEAK_KEYWORD_EVIDENCE;
+      sumBy(terms, getTermEvidence) + listForms(weakMentions).length * WEAK_KEYWORD_EVIDENCE;
     if (evidence < MIN_POSSIBLE_EVIDENCE) return;
     const mentions = weakMentions.concat(terms.flatMap((term) => term.matches.get(entry) ?? []));
     const hasAnchor = weakMentions.length > 0 || terms.some((term) => term.isName);

@@ -1,3 +1,4 @@
+import { getThreadNameKey } from '@weft/domain';
 import { maxBy } from 'es-toolkit';
 
 import type { Task } from '../../scheduling/task-runner';
@@ -23,7 +24,8 @@ function* updateRedundancies(
       candidate.kind === 'domain'
         ? previousRedundancy + redundancy
         : Math.max(previousRedundancy, redundancy);
-    if (totalRedundancy > MAX_REDUNDANCY) redundancies.delete(candidate);
+    const hasSameName = getThreadNameKey(candidate.name) === getThreadNameKey(story.name);
+    if (hasSameName || totalRedundancy > MAX_REDUNDANCY) redundancies.delete(candidate);
     else redundancies.set(candidate, totalRedundancy);
   }
 }

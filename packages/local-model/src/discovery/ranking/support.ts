@@ -3,7 +3,7 @@ import { exceedsGraphemeLimit, MAX_THREAD_NAME_LENGTH } from '@weft/domain';
 import type { Language } from '../../analysis/language';
 import { getShare } from '../../analysis/share';
 import { filterInBatches, type Task, visitInBatches } from '../../scheduling/task-runner';
-import type { Candidate } from '../candidate';
+import { type Candidate, getSupport, selectBestSupported } from '../candidate';
 import type { Corpus } from '../corpus';
 import { sampleEvenly } from '../mentions';
 
@@ -11,14 +11,12 @@ import { sampleEvenly } from '../mentions';
 const MIN_WEIGHT_AT_MIN_ENTRY_COUNT = 0.9;
 /** A domain needs less, because it matches only the entries that are mainly about it. */
 const MIN_DOMAIN_WEIGHT_AT_MIN_ENTRY_COUNT = 0.7;
-const SHORT_JOURNAL_ENTRY_COUNT = 25;
+const SHORT_JOURNAL_ENTRY_COUNT = 40;
 /** In a longer journal, the required support grows with the entry count to this power. */
-const SUPPORT_GROWTH_EXPONENT = 0.25;
+const SUPPORT_GROWTH_EXPONENT = 0.35;
 /** A language with a smaller share of the entries is taken for a detection error. */
 const MIN_LANGUAGE_SHARE = 0.25;
 const MIN_DAY_COUNT = 2;
-/** Only this many candidates are ranked. */
-const MAX_CANDIDATE_COUNT = 120;
 
 function* findJournalLanguages({ entries }: Corpus): Task<Set<Language>> {
   const counts = new Map<Language, number>();
@@ -31,10 +29,6 @@ function* findJournalLanguages({ entries }: Corpus): Task<Set<Language>> {
   return new Set(
     [...counts].filter(([, count]) => count >= minCount).map(([language]) => language),
   );
-}
-
-function getSupport({ weight, matches }: Candidate): number {
-  return weight * matches.size;
 }
 
 /** Abstains: returns the candidates that have enough evidence, in a supported language, to suggest. */
@@ -63,7 +57,5 @@ export function* filterSupportedCandidates(
       !exceedsGraphemeLimit(candidate.name, MAX_THREAD_NAME_LENGTH)
     );
   });
-  return supportedCandidates
-    .sort((first, second) => getSupport(second) - getSupport(first))
-    .slice(0, MAX_CANDIDATE_COUNT);
+  return selectBestSupported(supportedCandidates);
 }

@@ -1,8 +1,7 @@
 import { getThreadNameKey } from '@weft/domain';
 
+import { toSingular } from '../../analysis/english-tagger';
 import { getRarity } from '../../analysis/lexicon';
-import { stemWord } from '../../analysis/stop-word-tagger';
-import { analyzeText } from '../../analysis/text-analysis';
 import type { Word } from '../../analysis/tokens';
 import { parseWordSet } from '../../analysis/word-list';
 import type { Task } from '../../scheduling/task-runner';
@@ -10,15 +9,16 @@ import type { Taxonomy, Topic } from '../../taxonomy/taxonomy';
 import type { Mention } from '../corpus';
 import { createTextCorpus } from '../corpus-loader';
 import { areOverlapping, getNextWord } from '../mentions';
+import { GIVEN_NAMES } from '../people/given-names';
 import { isKnownName } from '../people/name-usage';
-import { EVERYDAY_ENGLISH_WORDS, OCCASION_NOUNS } from '../phrases/everyday-words';
+import { isEverydayWord, OCCASION_NOUNS } from '../phrases/everyday-words';
 import { findKeywordHits } from '../topics/keyword-hits';
 import { isBroadTopic } from '../topics/topic-evidence';
 
 /** One part of a thread's name: "Trip to Japan" has the topic Travel and the word "Japan". */
 export interface Facet {
   topics: readonly Topic[];
-  /** The index terms of the word. With `topics`, they match only as keywords of those topics. */
+  /** The index terms of the word. With `topics`, English text matches them only as keywords. */
   terms: readonly string[];
   /** An entry belongs to the thread when the weights of the facets that it has sum to 1. */
   weight: number;
@@ -34,8 +34,10 @@ const MIN_SUFFICIENT_RARITY = 12;
 const LIST_PATTERN = / and | & |[,/+]/i;
 const MAX_LIST_WORD_COUNT = 3;
 
-function isSubjectWord({ tag, form, lemma }: Word): boolean {
-  if (tag === 'function' || /^\d+$/.test(form)) return false;
+function isSubjectWord({ tag, form, lemma }: Word, wordCount: number): boolean {
+  // Without a sentence around them, "Will" and "Mia" are tagged as function words.
+  const isFunctionWord = tag === 'function' && wordCount > 1 && !GIVEN_NAMES.has(form);
+  if (isFunctionWord || /^\d+$/.test(form)) return false;
   return !FILLER_WORDS.has(lemma) && !FILLER_WORDS.has(form) && !OCCASION_NOUNS.has(form);
 }
 
@@ -45,16 +47,16 @@ function isPossessor(mention: Mention): boolean {
 }
 
 function isDistinctive({ form, lemma }: Word): boolean {
-  return (
-    isKnownName(form) ||
-    (getRarity(lemma) >= MIN_SUFFICIENT_RARITY && !EVERYDAY_ENGLISH_WORDS.has(lemma))
-  );
+  return isKnownName(form) || (getRarity(lemma) >= MIN_SUFFICIENT_RARITY && !isEverydayWord(lemma));
 }
 
 /** Returns the facets of `text`, which is the name or the description of a thread. */
 export function* findFacets(text: string, taxonomy: Taxonomy): Task<Facet[]> {
   const titledTopic = taxonomy.topicsByNameKey.get(getThreadNameKey(text));
-  if (titledTopic) return [{ topics: [titledTopic], terms: [text.toLowerCase()], weight: 1 }];
+  if (titledTopic)
+    return [
+      { topics: [titledTopic], terms: [text.toLowerCase().replace(/^(?:the|my) /, '')], weight: 1 },
+    ];
 
   const [entry] = (yield* createTextCorpus(text)).entries;
   if (!entry) return [];
@@ -63,13 +65,19 @@ export function* findFacets(text: string, taxonomy: Taxonomy): Task<Facet[]> {
   );
   const parts = hits.map((hit) => ({
     topics: hit.keyword.strongTopics,
-    terms: [] as string[],
+    terms: [hit.keyword.terms.join(' ')],
     isSufficient: !isPossessor(hit) && !hit.keyword.strongTopics.some(isBroadTopic),
   }));
   entry.words.forEach((word, wordIndex) => {
     const mention = { entry, wordIndex, wordCount: 1 };
-    if (!isSubjectWord(word) || hits.some((hit) => areOverlapping(hit, mention))) return;
-    const terms = [...new Set([word.form, word.lemma, stemWord(word.form)])];
+    if (
+      !isSubjectWord(word, entry.words.length) ||
+      hits.some((hit) => areOverlapping(hit, mention))
+    )
+      return;
+    const terms = [
+      ...new Set([word.form, entry.language === 'en' ? word.lemma : toSingular(word.form)]),
+    ];
     parts.push({ topics: [], terms, isSufficient: !isPossessor(mention) && isDistinctive(word) });
   });
   // Each item of a list, as in "Friends and family", suffices.

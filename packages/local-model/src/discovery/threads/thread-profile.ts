@@ -4,11 +4,12 @@ import { filterInBatches, type Task } from '../../scheduling/task-runner';
 import { type AssociatedTerm, findAssociatedTerms } from '../associated-terms';
 import type { CorpusEntry } from '../corpus';
 import { correctForChance } from '../ranking/overlap';
-import { isTopicMatch } from '../topics/topic-evidence';
+import { isBroadTopic, isTopicMatch } from '../topics/topic-evidence';
 import type { TopicIndex } from '../topics/topic-index';
 import { type Facet, findFacets } from './thread-facets';
 
 const MIN_TAGGED_ENTRY_COUNT = 2;
+const MIN_BROAD_TOPIC_ENTRY_COUNT = 4;
 /** A description is looser than a name: only a specific topic in it suffices by itself. */
 const DESCRIPTION_WORD_FACTOR = 0.5;
 /** A thread is about a topic when they share this much of each other's entries. */
@@ -18,11 +19,13 @@ const MIN_TOPIC_PRECISION = 0.6;
 const MIN_STORY_RECALL = 0.75;
 /** A name, or a noun with MIN_DEFINING_TERM_RECALL, suffices at this precision. */
 const SUFFICIENT_TERM_PRECISION = 0.75;
+const MIN_DEFINING_ENTRY_COUNT = 3;
 const MIN_DEFINING_TERM_RECALL = 0.5;
 const SUPPORTING_TERM_FACTOR = 0.6;
 
-function toTermFacet({ term, isName, precision, recall }: AssociatedTerm): Facet {
-  const isDefining = isName || recall >= MIN_DEFINING_TERM_RECALL;
+function toTermFacet({ term, isName, precision, recall, sharedEntryCount }: AssociatedTerm): Facet {
+  const isDefining =
+    sharedEntryCount >= MIN_DEFINING_ENTRY_COUNT && (isName || recall >= MIN_DEFINING_TERM_RECALL);
   const weight = isDefining
     ? precision / SUFFICIENT_TERM_PRECISION
     : precision * SUPPORTING_TERM_FACTOR;
@@ -39,7 +42,11 @@ function* learnFacets(
     const matched = yield* filterInBatches(evidenceList, isTopicMatch);
     const shared = yield* filterInBatches(matched, ({ entry }) => taggedEntries.has(entry));
     const topic = shared[0]?.topic;
-    if (!topic || shared.length < MIN_TAGGED_ENTRY_COUNT) continue;
+    if (
+      !topic ||
+      shared.length < (isBroadTopic(topic) ? MIN_BROAD_TOPIC_ENTRY_COUNT : MIN_TAGGED_ENTRY_COUNT)
+    )
+      continue;
     const recall = shared.length / taggedEntries.size;
     const precision = correctForChance(
       shared.length / matched.length,

@@ -1,4 +1,5 @@
-import { startsClause, type Word } from '../../analysis/tokens';
+import { isUsedAsNoun } from '../../analysis/noun-context';
+import { startsClause } from '../../analysis/tokens';
 import type { Task } from '../../scheduling/task-runner';
 import type { Keyword, KeywordNode, KeywordPattern, Taxonomy } from '../../taxonomy/taxonomy';
 import type { CorpusEntry, Mention } from '../corpus';
@@ -11,26 +12,33 @@ export interface KeywordHit extends Mention {
 const NUMBER_TERM = '#';
 const WORDS_PER_CHECKPOINT = 500;
 
-export function hasRequiredTag({ requiredTag }: KeywordPattern, { tag }: Word): boolean {
-  if (requiredTag === null || requiredTag === tag) return true;
-  return requiredTag === 'noun' && (tag === 'properNoun' || tag === 'untagged');
+export function hasRequiredTag(
+  { requiredTag }: KeywordPattern,
+  { entry, wordIndex }: Mention,
+): boolean {
+  if (requiredTag === 'noun') return isUsedAsNoun(entry.words, wordIndex);
+  return requiredTag === null || requiredTag === entry.words[wordIndex]?.tag;
 }
 
-function findChild({ children }: KeywordNode, term: string): KeywordNode | undefined {
-  return children?.get(term);
-}
-
-/** Appends the keywords under `node` to `hits`. `node` matches `wordCount` words from `wordIndex`. */
-function collectHits(node: KeywordNode | undefined, mention: Mention, hits: KeywordHit[]): void {
+/** Appends the keywords that continue `node`, which matches `wordCount` words from `wordIndex`. */
+function collectHits(
+  node: KeywordNode | undefined,
+  entry: CorpusEntry,
+  wordIndex: number,
+  wordCount: number,
+  hits: KeywordHit[],
+): void {
   if (!node) return;
-  const { entry, wordIndex, wordCount } = mention;
-  for (const keyword of node.keywords) hits.push({ entry, wordIndex, wordCount, keyword });
+  const { children, keywords } = node;
   const word = entry.words[wordIndex + wordCount];
-  if (!node.children || !word || (wordCount > 0 && startsClause(word))) return;
-  const longerMention = { entry, wordIndex, wordCount: wordCount + 1 };
-  collectHits(findChild(node, word.form), longerMention, hits);
-  if (word.lemma !== word.form) collectHits(findChild(node, word.lemma), longerMention, hits);
-  if (word.tag === 'number') collectHits(findChild(node, NUMBER_TERM), longerMention, hits);
+  if (children && word && (wordCount === 0 || !startsClause(word))) {
+    const otherTerm = word.tag === 'number' ? NUMBER_TERM : word.lemma;
+    collectHits(children.get(word.form), entry, wordIndex, wordCount + 1, hits);
+    if (otherTerm !== word.form)
+      collectHits(children.get(otherTerm), entry, wordIndex, wordCount + 1, hits);
+  }
+  if (keywords.length === 0) return;
+  for (const keyword of keywords) hits.push({ entry, wordIndex, wordCount, keyword });
 }
 
 /** "Her mum" and "a dog" are not the writer's. */
@@ -53,18 +61,17 @@ export function* findKeywordHits(
   if (entry.language !== 'en' && entry.language !== 'undetermined') return hits;
   let hiddenStart = 0;
   let hiddenEnd = 0;
-  let wordIndex = -1;
-  for (const word of entry.words) {
-    if (++wordIndex % WORDS_PER_CHECKPOINT === 0) yield;
-    if (!findChild(keywordTrie, word.form) && !findChild(keywordTrie, word.lemma)) continue;
+  for (let wordIndex = 0; wordIndex < entry.words.length; wordIndex++) {
+    if (wordIndex % WORDS_PER_CHECKPOINT === 0) yield;
     const wordHits: KeywordHit[] = [];
-    collectHits(keywordTrie, { entry, wordIndex, wordCount: 0 }, wordHits);
+    collectHits(keywordTrie, entry, wordIndex, 0, wordHits);
+    if (wordHits.length === 0) continue;
     if (wordHits.length > 1) wordHits.sort((first, second) => second.wordCount - first.wordCount);
     for (const hit of wordHits) {
       const { strongTopics, weakTopics } = hit.keyword;
       const end = wordIndex + hit.wordCount;
       const isHidden = end < hiddenEnd || (end === hiddenEnd && wordIndex > hiddenStart);
-      if (isHidden || !hasRequiredTag(hit.keyword, word)) continue;
+      if (isHidden || !hasRequiredTag(hit.keyword, hit)) continue;
       if (strongTopics.length > 0 || weakTopics.length === 0) {
         hiddenStart = wordIndex;
         hiddenEnd = end;

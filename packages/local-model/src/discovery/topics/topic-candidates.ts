@@ -1,23 +1,27 @@
-import { addCalendarMonths, getMonth } from '@weft/domain';
+import { getYear } from '@weft/domain';
 import { meanBy } from 'es-toolkit';
 
 import { filterInBatches, type Task, visitInBatches } from '../../scheduling/task-runner';
 import type { Topic } from '../../taxonomy/taxonomy';
 import { type Candidate, getTopicKey } from '../candidate';
-import { sampleEvenly } from '../mentions';
+import { findConstantMentions, sampleEvenly } from '../mentions';
 import { isBroadTopic, isTopicMatch, toMatches, type TopicEvidence } from './topic-evidence';
 import type { TopicIndex } from './topic-index';
 import { selectTopicTitle } from './topic-title';
 
-const MIN_STRONG_ENTRY_COUNT = 2;
+const MIN_ESTABLISHED_ENTRY_COUNT = 2;
+/** A writer who names a story by one word in this many entries would do so in the next. */
+const MIN_HABIT_ENTRY_COUNT = 4;
+const WEAK_SCORE_PER_ROOT_WORD = 0.12;
 const WEIGHT_BY_CATEGORY = { story: 1.3, individual: 0.95, pastime: 0.75, routine: 0.35 };
 const DOMAIN_WEIGHT = 0.9;
 /** An entry with this score counts fully toward the weight of a broad topic. */
 const FULL_SCORE = 1.5;
 /** The value of an entry that does not name the topic itself, as a fraction of one that does. */
-const VALUE_BY_BASIS = { strong: 1, inherited: 0.75, weak: 0.6 };
+const VALUE_BY_BASIS = { strong: 1, inherited: 0.75, weak: 0.65 };
 /** A topic absorbs an included topic that has at most this many times its own entries. */
 const MAX_INCLUDED_RATIO = 2.5;
+const MAX_INCLUDED_DOMAIN_RATIO = 2;
 const NEARBY_MONTH_OFFSETS = [-2, -1, 0, 1, 2];
 
 /** Returns how clearly an entry is about its topic, in (0, 1]. */
@@ -32,32 +36,56 @@ function calculateWeight(topic: Topic, evidenceList: readonly TopicEvidence[]): 
   return meanValue * (topic.domain ? categoryWeight : Math.min(categoryWeight, DOMAIN_WEIGHT));
 }
 
+function getMonthNumber({ entry: { entryDate } }: TopicEvidence): number {
+  return getYear(entryDate) * 12 + Number(entryDate.slice(5, 7));
+}
+
 /** Returns the evidence of the topics that `topic` includes, in the months around `strongEvidence`. */
 function* findIncludedEvidence(
   topic: Topic,
   strongEvidence: readonly TopicEvidence[],
   evidenceByTitle: TopicIndex['evidenceByTitle'],
 ): Task<TopicEvidence[]> {
-  if (topic.includedTitles.length === 0) return [];
-  const strongMonths = new Set<string>();
-  yield* visitInBatches(strongEvidence, ({ entry }) => strongMonths.add(getMonth(entry.entryDate)));
-  const months = new Set<string>();
-  for (const month of strongMonths) {
-    for (const offset of NEARBY_MONTH_OFFSETS) months.add(addCalendarMonths(month, offset));
-    yield;
-  }
+  if (topic.includedTitles.length === 0 || strongEvidence.length < MIN_ESTABLISHED_ENTRY_COUNT)
+    return [];
+  const months = new Set<number>();
+  yield* visitInBatches(strongEvidence, (evidence) => {
+    for (const offset of NEARBY_MONTH_OFFSETS) months.add(getMonthNumber(evidence) + offset);
+  });
 
   let includedEvidence: TopicEvidence[] = [];
   for (const title of topic.includedTitles) {
-    const nearby = yield* filterInBatches(evidenceByTitle.get(title) ?? [], ({ entry }) =>
-      months.has(getMonth(entry.entryDate)),
+    const nearby = yield* filterInBatches(evidenceByTitle.get(title) ?? [], (evidence) =>
+      months.has(getMonthNumber(evidence)),
     );
     const matched = yield* filterInBatches(nearby, isTopicMatch);
-    if (matched.length <= strongEvidence.length * MAX_INCLUDED_RATIO) {
+    const maxRatio =
+      matched[0]?.topic.domain === null ? MAX_INCLUDED_DOMAIN_RATIO : MAX_INCLUDED_RATIO;
+    if (matched.length <= strongEvidence.length * maxRatio) {
       includedEvidence = includedEvidence.concat(nearby);
     }
   }
   return includedEvidence;
+}
+
+/** Returns true when an entry's weak keywords exceed what chance gives an entry of its length. */
+function hasDenseWeakEvidence({ entry, score, focus }: TopicEvidence): boolean {
+  return focus === 1 && score >= WEAK_SCORE_PER_ROOT_WORD * Math.sqrt(entry.words.length);
+}
+
+/** Weak keywords count for more in a story that several entries name. */
+function* selectMatchRule(
+  topic: Topic,
+  strongEvidence: readonly TopicEvidence[],
+): Task<(evidence: TopicEvidence) => boolean> {
+  if (isBroadTopic(topic) || strongEvidence.length < MIN_ESTABLISHED_ENTRY_COUNT)
+    return isTopicMatch;
+  const hasNamingHabit =
+    strongEvidence.length >= MIN_HABIT_ENTRY_COUNT &&
+    findConstantMentions(yield* toMatches(strongEvidence));
+  if (hasNamingHabit || topic.category !== 'story') return isTopicMatch;
+  return (evidence) =>
+    (evidence.topic === topic && hasDenseWeakEvidence(evidence)) || isTopicMatch(evidence);
 }
 
 function* buildCandidate(
@@ -69,17 +97,18 @@ function* buildCandidate(
     ownEvidence,
     (evidence) => evidence.basis !== 'weak' && isTopicMatch(evidence),
   );
-  if (strongEvidence.length < MIN_STRONG_ENTRY_COUNT) return null;
+  if (strongEvidence.length === 0) return null;
 
   const evidenceList = ownEvidence.concat(
     yield* findIncludedEvidence(topic, strongEvidence, evidenceByTitle),
   );
-  const matched = yield* filterInBatches(evidenceList, isTopicMatch);
-  const unmatched = yield* filterInBatches(evidenceList, (evidence) => !isTopicMatch(evidence));
+  const isMatch = yield* selectMatchRule(topic, strongEvidence);
+  const matched = yield* filterInBatches(evidenceList, isMatch);
+  const unmatched = yield* filterInBatches(evidenceList, (evidence) => !isMatch(evidence));
   return {
     key: getTopicKey(topic),
     kind: topic.domain ? 'topic' : 'domain',
-    name: yield* selectTopicTitle(corpus, topic, evidenceList),
+    name: yield* selectTopicTitle(corpus, topic, matched),
     emoji: topic.emoji,
     topic,
     terms: [],
@@ -89,7 +118,7 @@ function* buildCandidate(
   };
 }
 
-/** Returns a candidate for each topic and domain that several entries name. */
+/** Returns a candidate for each topic and domain that an entry names. */
 export function* findTopicCandidates(index: TopicIndex): Task<Candidate[]> {
   const candidates: Candidate[] = [];
   for (const topic of index.taxonomy.topics) {

@@ -5,7 +5,14 @@ import { parseWordSet } from '../../analysis/word-list';
 import { type Task, visitInBatches } from '../../scheduling/task-runner';
 import type { Taxonomy, Topic } from '../../taxonomy/taxonomy';
 import type { CorpusEntry } from '../corpus';
-import { getPreviousWord, hasForm, type Matches, MAX_MENTIONS_PER_ENTRY } from '../mentions';
+import {
+  getFirstWord,
+  getPreviousWord,
+  hasForm,
+  type Matches,
+  MAX_MENTIONS_PER_ENTRY,
+} from '../mentions';
+import { isEverydayWord } from '../phrases/everyday-words';
 import { findKeywordHits, type KeywordHit } from './keyword-hits';
 
 /** What one entry says about one topic. */
@@ -33,6 +40,8 @@ const WEIGHT_PER_RARITY = 0.1;
 const WEIGHTLESS_RARITY = 7;
 const MIN_WEAK_WEIGHT = 0.2;
 const MAX_WEAK_WEIGHT = 0.6;
+/** The limit for an everyday word, such as "mug", as a keyword of a specific topic. */
+const MAX_EVERYDAY_WEIGHT = 0.3;
 
 const MIN_POSSIBLE_SCORE = 0.4;
 const MIN_MATCH_SCORE = 0.95;
@@ -40,10 +49,14 @@ const MIN_FOCUS = 0.8;
 /** A long entry has several subjects: this score matches whatever the focus. */
 const SELF_SUFFICIENT_SCORE = 2.5;
 
-function getWeakWeight({ keyword: { terms } }: KeywordHit): number {
+function getWeakWeight(hit: KeywordHit, topic: Topic): number {
+  const { terms } = hit.keyword;
   if (terms.length > 1) return WEAK_PHRASE_WEIGHT;
-  const weight = (getRarity(terms[0] ?? '') - WEIGHTLESS_RARITY) * WEIGHT_PER_RARITY;
-  return clamp(weight, MIN_WEAK_WEIGHT, MAX_WEAK_WEIGHT);
+  const [term = ''] = terms;
+  const weight = (getRarity(term) - WEIGHTLESS_RARITY) * WEIGHT_PER_RARITY;
+  const isEveryday =
+    !isBroadTopic(topic) && [term, getFirstWord(hit)?.lemma ?? term].some(isEverydayWord);
+  return clamp(weight, MIN_WEAK_WEIGHT, isEveryday ? MAX_EVERYDAY_WEIGHT : MAX_WEAK_WEIGHT);
 }
 
 function isSetting(hit: KeywordHit): boolean {
@@ -56,7 +69,7 @@ function addHit(
   hit: KeywordHit,
   basis: TopicEvidence['basis'],
 ): void {
-  let weight = basis === 'weak' ? getWeakWeight(hit) : 1;
+  let weight = basis === 'weak' ? getWeakWeight(hit, topic) : 1;
   if (isSetting(hit)) weight *= SETTING_FACTOR;
   const evidence = evidenceByTopic.get(topic);
   if (!evidence) {
@@ -76,7 +89,8 @@ function addHit(
     if (previousHit.wordIndex === hit.wordIndex) return;
     if (previousHit.keyword === hit.keyword) weight *= REPEATED_KEYWORD_FACTOR;
   }
-  evidence.hits.push(hit);
+  // Unlike `push`, `concat` reserves no spare capacity, which matters across a whole journal.
+  evidence.hits = evidence.hits.concat(hit);
   evidence.score += weight;
 }
 

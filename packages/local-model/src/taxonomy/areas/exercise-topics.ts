@@ -140,6 +140,20 @@ export const EXERCISE_DOMAINS: DomainDefinition[] = [
         weak: 'form, stance, balance',
         titleVariants: { Qigong: 'qigong' },
       },
+      {
+        title: 'Gymnastics',
+        emoji: '🤸',
+        strong: 'gymnastics, calisthenics, handstand',
+        weak: 'beam, vault, cartwheel',
+        titleVariants: { Calisthenics: 'calisthenics' },
+      },
+      {
+        title: 'Aerial',
+        emoji: '🎪',
+        strong: 'aerial silks, aerial hoop, aerial class, trapeze, pole class',
+        weak: 'silks, hoop, invert',
+        titleVariants: { Trapeze: 'trapeze' },
+      },
     ],
   },
 ];

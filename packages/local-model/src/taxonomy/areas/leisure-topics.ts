@@ -106,6 +106,20 @@ export const LEISURE_DOMAINS: DomainDefinition[] = [
           Cribbage: 'cribbage',
         },
       },
+      {
+        title: 'Magic tricks',
+        emoji: '🪄',
+        strong: 'card trick, sleight of hand, magic club',
+        weak: 'trick, deck, coin',
+      },
+      {
+        title: 'Anime and manga',
+        emoji: '🍥',
+        category: 'pastime',
+        strong: 'anime, manga',
+        weak: 'episode',
+        titleVariants: { Anime: 'anime', Manga: 'manga' },
+      },
     ],
   },
   {

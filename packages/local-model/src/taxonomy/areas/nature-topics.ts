@@ -88,6 +88,18 @@ export const NATURE_DOMAINS: DomainDefinition[] = [
         weak: 'hunt, deer, rifle',
       },
       {
+        title: 'Conservation',
+        emoji: '🌲',
+        strong: 'rewilding, tree planting, litter pick, beach clean, conservation group',
+        weak: 'hedgerow, habitat, survey',
+      },
+      {
+        title: 'The pond',
+        emoji: '🐸',
+        strong: 'frogspawn, pond liner, our pond, my pond',
+        weak: 'pond, newt, tadpole, frog',
+      },
+      {
         title: 'The weather',
         emoji: '🌦️',
         category: 'routine',

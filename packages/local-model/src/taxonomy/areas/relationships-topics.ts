@@ -71,6 +71,7 @@ export const RELATIONSHIPS_DOMAINS: DomainDefinition[] = [
         weak: `venue, dress, caterer, vow, invitation, engaged, florist, rsvp, ring, fiance,
           fiancee, guest, photographer, cake, ceremony`,
         titleVariants: { 'Wedding planning': 'venue, caterer, guest list, florist, seating' },
+        owner: { title: '{name}’s wedding' },
       },
       {
         title: 'Marriage',

@@ -56,7 +56,11 @@ export const WELLBEING_DOMAINS: DomainDefinition[] = [
           really anxious, anxious all, propranolol`,
         weak: `panic, worry, dread, spiral, breathing, chest, nervous, grounding, anxious, heart,
           breath, racing`,
-        titleVariants: { Anxiety: 'anxiety, anxious', 'Panic attacks': 'panic attack' },
+        titleVariants: {
+          Anxiety: 'anxiety',
+          'Feeling anxious': 'anxious',
+          'Panic attacks': 'panic attack',
+        },
         includes: ['Therapy'],
       },
       {
