@@ -3,6 +3,7 @@ export * from './draft-merge';
 export * from './entitlement';
 export * from './entry';
 export * from './errors';
+export * from './excerpt';
 export * from './identifier';
 export * from './merge';
 export * from './mood';

@@ -52,7 +52,7 @@ export function createDraftSession(context: AppContext, initialDraft: Draft): Dr
     const removedPhotos = difference(flushedDraft.photos, draft.photos);
     flushedDraft = draft;
     store.setState({ fileStatus: isStored ? 'stored' : 'absent' });
-    invalidateJournalQueries(context, DRAFTS_QUERY_KEY);
+    void invalidateJournalQueries(context, DRAFTS_QUERY_KEY);
     await releasePhotos(context, removedPhotos);
   }
 

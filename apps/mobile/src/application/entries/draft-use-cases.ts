@@ -61,6 +61,6 @@ export async function loadDraft(context: AppContext, entryId: string): Promise<D
 /** Deletes the draft file and the photos that only the draft refers to. */
 export async function discardDraft(context: AppContext, draft: Draft): Promise<void> {
   await deleteDraftFile(context.fileStore, draft.id);
-  invalidateJournalQueries(context, DRAFTS_QUERY_KEY);
+  void invalidateJournalQueries(context, DRAFTS_QUERY_KEY);
   await releasePhotos(context, draft.photos);
 }

@@ -4,12 +4,14 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
+import type { CalendarDate } from '@weft/domain';
 import { useIsFocused } from 'expo-router';
 
 import {
   type EntryCursor,
   type EntryFilter,
   type EntryPage,
+  findAnniversaryEntry,
   listEntries,
 } from '@/infrastructure/database/entry-list-repository';
 import { findEntry } from '@/infrastructure/database/entry-repository';
@@ -44,6 +46,12 @@ export function useEntry(entryId: string) {
     const entry = await findEntry(executor, entryId);
     return entry?.isPurged ? null : entry;
   });
+}
+
+export function useAnniversaryEntry(today: CalendarDate) {
+  return useJournalQuery(['anniversary', today], (executor) =>
+    findAnniversaryEntry(executor, today),
+  );
 }
 
 export function useDrafts() {

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { type CalendarDate, type EntryPreview, type Thread } from '@weft/domain';
 import { PAGE_PADDING, spacing } from '@weft/tokens';
 import { router, useScrollToTop } from 'expo-router';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EntryListQuery } from '@/application/entries/entry-queries';
@@ -33,6 +33,8 @@ interface EntryTimelineProps {
   railColour?: string;
   /** Omitted from the chips. */
   hiddenThreadId?: Thread['id'];
+  /** The list scrolls to the top whenever this changes. */
+  scrollResetKey?: string;
   renderExcerpt?(entry: EntryPreview): ReactNode;
 }
 
@@ -59,6 +61,7 @@ export function EntryTimeline({
   grouping,
   railColour,
   hiddenThreadId,
+  scrollResetKey,
   renderExcerpt,
 }: EntryTimelineProps) {
   const { colours } = useAppearance();
@@ -70,6 +73,9 @@ export function EntryTimeline({
   );
   const listRef = useRef<FlashListRef<EntryPreview>>(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    if (scrollResetKey) listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
   const entries = query.data ?? [];
   const { getKey, getHeading, getDayLabel } = grouping ?? groupByDay(today);
 

@@ -1,0 +1,47 @@
+import { type TextRange, truncateGraphemes } from './text';
+
+/** The most text, in code units, that precedes the first highlight. */
+const MAX_LEADING_LENGTH = 36;
+const MAX_EXCERPT_LENGTH = 240;
+const SENTENCE_START_PATTERN = /^[^]*(?:[.!?]\s+|[\n。！？])/;
+/** Ends after the first space, or else before the first character that starts a CJK grapheme. */
+const WORD_START_PATTERN = /^\S*\s+|^[^]*?(?=[\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fff]|$)/;
+
+export interface ExcerptSegment {
+  text: string;
+  isHighlighted: boolean;
+}
+
+function findExcerptStart(text: string, highlightStart: number) {
+  const earliestOffset = Math.max(0, highlightStart - MAX_LEADING_LENGTH);
+  const leadingText = text.slice(earliestOffset, highlightStart);
+  const sentenceOffset = SENTENCE_START_PATTERN.exec(leadingText)?.[0].length;
+  if (sentenceOffset !== undefined || earliestOffset === 0)
+    return { offset: earliestOffset + (sentenceOffset ?? 0), prefix: '' };
+  return {
+    offset: earliestOffset + (WORD_START_PATTERN.exec(leadingText)?.[0].length ?? 0),
+    prefix: '…',
+  };
+}
+
+/** Returns the part of `text` that starts shortly before its first range, split at the ranges. */
+export function buildExcerpt(text: string, ranges: readonly TextRange[]): ExcerptSegment[] {
+  const sortedRanges = [...ranges].sort((first, second) => first.start - second.start);
+  const { offset: startOffset, prefix } = findExcerptStart(text, sortedRanges[0]?.start ?? 0);
+  const endOffset =
+    startOffset + truncateGraphemes(text.slice(startOffset), MAX_EXCERPT_LENGTH).length;
+
+  const segments = [{ text: prefix, isHighlighted: false }];
+  let offset = startOffset;
+  function appendSegment(segmentEnd: number, isHighlighted: boolean) {
+    const nextOffset = Math.max(offset, Math.min(segmentEnd, endOffset));
+    segments.push({ text: text.slice(offset, nextOffset).replace(/\s+/g, ' '), isHighlighted });
+    offset = nextOffset;
+  }
+  for (const { start, end } of sortedRanges) {
+    appendSegment(start, false);
+    appendSegment(end, true);
+  }
+  appendSegment(endOffset, false);
+  return segments.filter((segment) => segment.text !== '');
+}
