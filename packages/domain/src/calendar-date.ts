@@ -90,6 +90,10 @@ export function listMonthDates(month: CalendarMonth): CalendarDate[] {
   return Array.from({ length }, (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`);
 }
 
+export function getMonthRange(month: CalendarMonth): DateRange {
+  return { startDate: `${month}-01`, endDate: `${month}-${listMonthDates(month).length}` };
+}
+
 /** Returns the seven weekday indexes (0 is Sunday) starting at `firstWeekday`. */
 export function listWeekdays(firstWeekday: number): number[] {
   return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);

@@ -48,8 +48,8 @@ export function createAppContext(services: Services, database: Database): AppCon
 export function invalidateJournalQueries(
   { queryClient }: AppContext,
   ...queryKey: readonly unknown[]
-): void {
-  void queryClient.invalidateQueries({ queryKey: [JOURNAL_QUERY_KEY, ...queryKey] });
+): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [JOURNAL_QUERY_KEY, ...queryKey] });
 }
 
 /** Runs `operation` in a transaction, then invalidates queries and emits `journalChanged`. */
@@ -58,7 +58,7 @@ export async function writeJournal<Result>(
   operation: DatabaseOperation<Result>,
 ): Promise<Result> {
   const result = await context.database.write(operation);
-  invalidateJournalQueries(context);
+  void invalidateJournalQueries(context);
   context.events.emit('journalChanged');
   return result;
 }

@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import type { DatabaseOperation } from '@/infrastructure/database/database';
@@ -9,15 +9,22 @@ import { type AppContext, JOURNAL_QUERY_KEY, useAppContext } from './app-context
 export function useJournalQuery<Result>(
   queryKey: readonly unknown[],
   operation: DatabaseOperation<Result>,
-  { keepsPreviousData = false } = {},
 ) {
   const { database } = useAppContext();
   return useQuery({
     queryKey: [JOURNAL_QUERY_KEY, ...queryKey],
     queryFn: () => database.read(operation),
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
   });
+}
+
+/** Narrows a list query to one record. Its `data` is null once a current list lacks `recordId`. */
+export function selectRecord<Item extends { id: string }>(
+  { data, isError, isFetching, refetch }: UseQueryResult<Item[]>,
+  recordId: string,
+) {
+  const record = data?.find(({ id }) => id === recordId);
+  return { data: record ?? (data && !isFetching ? null : undefined), isError, refetch };
 }
 
 /**

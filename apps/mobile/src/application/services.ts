@@ -7,6 +7,7 @@ import type {
   FileSharer,
   FileStore,
   ImageEncoder,
+  LocalModel,
   NetworkMonitor,
   PdfExporter,
   SqlDriver,
@@ -28,4 +29,6 @@ export interface Services {
   sqlDriver: SqlDriver;
   /** Returns a random lower-case UUID. */
   createId(): string;
+  /** Rejects when the device cannot run the model. */
+  loadLocalModel(): Promise<LocalModel>;
 }

@@ -4,6 +4,7 @@ import { openDatabase } from '@/infrastructure/database/database';
 
 import { type AppContext, createAppContext, reportRejection } from './app-context';
 import { purgeExpiredEntries } from './entries/entry-use-cases';
+import { startModelTasks } from './model/model-scheduler';
 import { deleteUnreferencedPhotos } from './photos/photo-files';
 import { loadPreferences, usePreferences } from './preferences-store';
 import type { Services } from './services';
@@ -34,7 +35,7 @@ async function startCleanup(context: AppContext): Promise<void> {
   await deleteUnreferencedPhotos(context);
 }
 
-const BACKGROUND_TASKS = [startEntitlementChecks, startCleanup, startSync];
+const BACKGROUND_TASKS = [startEntitlementChecks, startCleanup, startSync, startModelTasks];
 
 /** Called once, after the first frame. A task that fails does not affect the others. */
 export async function startBackgroundTasks(context: AppContext): Promise<void> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '@/application/services';
+import { loadLocalModel } from '@/infrastructure/ai/local-model-loader';
 import { createNetInfoMonitor } from '@/infrastructure/network/netinfo-monitor';
 import { expoImageEncoder } from '@/infrastructure/photos/expo-image-encoder';
 import { expoSqlDriver } from '@/infrastructure/sqlite/expo-sql-driver';
@@ -11,6 +12,7 @@ export function createPortableServices() {
     clock: { getTime: () => Date.now() },
     createId: () => randomUUID(),
     imageEncoder: expoImageEncoder,
+    loadLocalModel,
     networkMonitor: createNetInfoMonitor(),
     sqlDriver: expoSqlDriver,
   } satisfies Partial<Services>;

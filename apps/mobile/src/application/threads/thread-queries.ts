@@ -7,7 +7,7 @@ import {
 } from '@/infrastructure/database/statistics-repository';
 import { listThreads } from '@/infrastructure/database/thread-repository';
 
-import { useJournalQuery } from '../query-hooks';
+import { selectRecord, useJournalQuery } from '../query-hooks';
 import { useEntitlement } from '../subscription/entitlement-store';
 
 export type ThreadOverview = Thread & Omit<ThreadTotals, 'threadId'>;
@@ -31,9 +31,7 @@ export function useThreadOverviews() {
 }
 
 export function useThreadOverview(threadId: string) {
-  const { data, isError, refetch, isFetching } = useThreadOverviews();
-  const thread = data?.find(({ id }) => id === threadId);
-  return { data: thread ?? (data && !isFetching ? null : undefined), isError, refetch };
+  return selectRecord(useThreadOverviews(), threadId);
 }
 
 /** Lets a screen open the Paywall before the user fills in a form. `insertThread` enforces the limit. */

@@ -1,6 +1,7 @@
 import { xor } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 
+import { useThreadHints } from '@/application/model/thread-hints';
 import { useThreads } from '@/application/threads/thread-queries';
 import { InlineThreadCreator } from '@/features/threads';
 import { Column, Row } from '@/shared/components/layout';
@@ -8,7 +9,10 @@ import { Text } from '@/shared/components/text';
 import { playSelectionHaptic } from '@/shared/haptics';
 import { ThreadChipButton } from '@/shared/journal/thread-chip';
 
+import { useDebouncedBody } from './use-debounced-body';
 import { type SessionProps, useDraftField } from './use-draft-session';
+
+const HINT_DELAY_MS = 700;
 
 export function ThreadPicker({ session }: SessionProps) {
   const threadIds = useDraftField(session, 'threadIds');
@@ -16,6 +20,8 @@ export function ThreadPicker({ session }: SessionProps) {
   const threads = useThreads().filter(
     ({ id, archived }) => !archived || threadIds.includes(id) || savedThreadIds.includes(id),
   );
+
+  const hintedThreadIds = useThreadHints(useDebouncedBody(session, HINT_DELAY_MS));
 
   function toggleThread(threadId: string) {
     playSelectionHaptic();
@@ -33,6 +39,7 @@ export function ThreadPicker({ session }: SessionProps) {
             key={thread.id}
             thread={thread}
             isSelected={threadIds.includes(thread.id)}
+            isHinted={hintedThreadIds.includes(thread.id)}
             onPress={() => toggleThread(thread.id)}
           />
         ))}

@@ -1,1 +1,1 @@
-export const SummariesLink = () => null;
+export { SummariesLink, UnreadSummaryBanner } from './summary-banners';

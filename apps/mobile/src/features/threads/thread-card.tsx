@@ -1,14 +1,11 @@
 import { addCalendarDays, type CalendarDate } from '@weft/domain';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { useDayStatistics } from '@/application/statistics-queries';
 import type { ThreadOverview } from '@/application/threads/thread-queries';
 import { useToday } from '@/application/today-store';
 import { Card } from '@/shared/components/card';
 import { Icon } from '@/shared/components/icon';
-import { Column, Row } from '@/shared/components/layout';
-import { Text } from '@/shared/components/text';
 import { Touchable } from '@/shared/components/touchable';
 import { formatRelativeDay, formatShortDate } from '@/shared/formatting/date-format';
 import { formatEntryCount } from '@/shared/formatting/number-format';
@@ -67,17 +64,11 @@ function RecentMoods({
     ? [`${MOOD_LINE_DAY_COUNT} days ago`, 'Today']
     : [range.startDate, endDate].map((date) => formatShortDate(date, today));
   return (
-    <Column gap="xs">
-      <MoodLine {...range} days={days} lineColour={useThreadColours(thread.colour).foreground} />
-      <Row style={styles.axis}>
-        {labels.map((label) => (
-          <Text key={label} variant="label" colour="textSecondary">
-            {label}
-          </Text>
-        ))}
-      </Row>
-    </Column>
+    <MoodLine
+      {...range}
+      days={days}
+      axisLabels={labels}
+      lineColour={useThreadColours(thread.colour).foreground}
+    />
   );
 }
-
-const styles = StyleSheet.create({ axis: { justifyContent: 'space-between' } });

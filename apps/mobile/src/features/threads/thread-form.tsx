@@ -14,11 +14,11 @@ import { NavigationHeader } from '@/shared/components/headers';
 import { Screen } from '@/shared/components/screen';
 import { TextField } from '@/shared/components/text-field';
 import { ThreadAvatar } from '@/shared/journal/thread-avatar';
+import { getThreadFormErrors } from '@/shared/journal/thread-form-errors';
 import { useExitConfirmation } from '@/shared/use-exit-confirmation';
 
 import { ColourPicker } from './colour-picker';
 import { EmojiPicker } from './emoji-picker';
-import { getThreadFormErrors } from './thread-form-errors';
 
 interface ThreadFormProps {
   title: string;

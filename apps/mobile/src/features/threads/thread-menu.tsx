@@ -47,6 +47,11 @@ export function ThreadMenu({ thread: { id, archived } }: { thread: Thread }) {
           title: 'Edit thread',
           onPress: () => router.navigate(`/thread/${id}/edit`),
         },
+        {
+          icon: 'sparkles',
+          title: 'Find earlier entries',
+          onPress: () => router.navigate(`/thread/${id}/related`),
+        },
         archived
           ? {
               icon: 'restore',

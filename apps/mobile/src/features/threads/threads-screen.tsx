@@ -11,6 +11,7 @@ import {
   useThreadOverviews,
 } from '@/application/threads/thread-queries';
 import { UpgradeButton } from '@/features/paywall';
+import { RelatedEntriesBanner, SuggestionsBanner } from '@/features/suggestions';
 import { Button, IconButton } from '@/shared/components/button';
 import { FeatureCard } from '@/shared/components/card';
 import { EmptyState } from '@/shared/components/empty-state';
@@ -50,6 +51,7 @@ export function ThreadsScreen() {
   return (
     <Screen isTab>
       <PageTitle overline="Your stories" title="Threads" actions={actions} />
+      <RelatedEntriesBanner />
       <QueryContent query={query}>
         {(threads) =>
           threads.length > 0 ? (
@@ -64,6 +66,7 @@ export function ThreadsScreen() {
           )
         }
       </QueryContent>
+      {query.data && <SuggestionsBanner isAlwaysShown />}
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import { isRuleViolation, type Thread, type ThreadInput } from '@weft/domain';
 
+import { useAppContext } from '@/application/app-context';
 import { useAction } from '@/application/query-hooks';
 import { useIsThreadLimitReached } from '@/application/threads/thread-queries';
 import { createThread } from '@/application/threads/thread-use-cases';
 import { openPaywall } from '@/features/paywall';
+import { offerRelatedEntries } from '@/features/suggestions';
 
 /** Returns a function that calls `openForm`, at the thread limit only after a purchase. */
 export function useThreadLimitGuard(openForm: () => void): () => void {
@@ -12,11 +14,15 @@ export function useThreadLimitGuard(openForm: () => void): () => void {
 
 /** A submission that the limit rejects opens the Paywall and is repeated after a purchase. */
 export function useThreadCreation(onCreated: (thread: Thread) => void) {
+  const context = useAppContext();
   const creation = useAction(createThread, null);
 
   function submitThread(input: ThreadInput) {
     creation.mutate(input, {
-      onSuccess: (thread) => onCreated(thread),
+      onSuccess(thread) {
+        onCreated(thread);
+        offerRelatedEntries(context, thread);
+      },
       onError(error) {
         if (isRuleViolation(error, 'threadLimitReached'))
           openPaywall('unlimitedThreads', () => submitThread(input));

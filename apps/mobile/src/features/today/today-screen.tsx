@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useEntryList } from '@/application/entries/entry-queries';
 import { useToday } from '@/application/today-store';
 import { EntryTimeline } from '@/features/entries';
+import { RelatedEntriesBanner, SuggestionsBanner } from '@/features/suggestions';
+import { UnreadSummaryBanner } from '@/features/summaries';
 import { IconButton } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
 import { PageTitle } from '@/shared/components/headers';
@@ -11,6 +13,7 @@ import { Screen } from '@/shared/components/screen';
 import { formatDate } from '@/shared/formatting/date-format';
 
 import { DraftCards } from './draft-cards';
+import { MemoryCard } from './memory-card';
 import { PromptCard } from './prompt-card';
 
 export function TodayScreen() {
@@ -24,18 +27,30 @@ export function TodayScreen() {
         overline={formatDate(today, 'weekdayDayMonth')}
         title="Today"
         actions={
-          <IconButton
-            icon="settings"
-            label="Settings"
-            variant="tonal"
-            onPress={() => router.navigate('/settings')}
-          />
+          <>
+            <IconButton
+              icon="search"
+              label="Search"
+              variant="tonal"
+              onPress={() => router.navigate('/search')}
+            />
+            <IconButton
+              icon="settings"
+              label="Settings"
+              variant="tonal"
+              onPress={() => router.navigate('/settings')}
+            />
+          </>
         }
       />
       {entries.length > 0 && (
         <PromptCard hasWrittenToday={entries.some(({ entryDate }) => entryDate === today)} />
       )}
       <DraftCards />
+      <RelatedEntriesBanner />
+      <SuggestionsBanner />
+      <UnreadSummaryBanner />
+      <MemoryCard />
     </>
   );
   const emptyState = (

@@ -46,18 +46,25 @@ export async function insertThread(executor: Executor, thread: Thread, tier: Tie
   await saveThread(executor, thread);
 }
 
-/** Stores a local change and queues it for sync. Rejects the name of another thread. */
-export async function saveThread(executor: Executor, thread: Thread): Promise<void> {
+export async function assertThreadNameAvailable(
+  executor: Executor,
+  thread: Pick<Thread, 'id' | 'name'>,
+): Promise<void> {
   const nameKey = getThreadNameKey(thread.name);
   const duplicate = (await listThreads(executor)).find(
     ({ id, name }) => id !== thread.id && getThreadNameKey(name) === nameKey,
   );
-  if (duplicate && thread.deletedAt === null) {
+  if (duplicate) {
     throw new RuleViolationError(
       'threadNameTaken',
       `Thread ${thread.id} has the nameKey of thread ${duplicate.id}`,
     );
   }
+}
+
+/** Stores a local change and queues it for sync. Rejects the name of another thread. */
+export async function saveThread(executor: Executor, thread: Thread): Promise<void> {
+  if (thread.deletedAt === null) await assertThreadNameAvailable(executor, thread);
   await upsertThread(executor, thread);
   await markForSync(executor, 'thread', [thread.id]);
 }

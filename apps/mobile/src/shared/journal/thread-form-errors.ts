@@ -4,7 +4,7 @@ import { ZodError } from 'zod';
 type ThreadFormErrors = Partial<Record<keyof ThreadInput | 'form', string>>;
 
 /** Maps the rejection of a thread use case to one message per field. */
-export function getThreadFormErrors(error: Error | null): ThreadFormErrors {
+export function getThreadFormErrors(error: unknown): ThreadFormErrors {
   if (!error || isRuleViolation(error, 'threadLimitReached')) return {};
   if (isRuleViolation(error, 'threadNameTaken'))
     return { name: 'You already have a thread with this name.' };

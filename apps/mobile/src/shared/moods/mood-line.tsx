@@ -1,8 +1,11 @@
 import { type DateRange, findNearestMood } from '@weft/domain';
+import { spacing } from '@weft/tokens';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { Row } from '../components/layout';
+import { Text } from '../components/text';
 import { buildCurvePath } from '../illustrations/curve-path';
 import { useAppearance } from '../theme/appearance-context';
 import { calculateMoodPoints, type DayMood } from './mood-points';
@@ -12,6 +15,8 @@ interface MoodLineProps extends DateRange {
   lineColour: string;
   /** Plots the score on the vertical axis. Otherwise the dots lie on a straight line. */
   isChart?: boolean;
+  /** Spread evenly below the line. */
+  axisLabels?: readonly string[];
 }
 
 const DOT_RADIUS = 6;
@@ -21,7 +26,7 @@ const LINE_LAYOUT = { height: 2 * INSET, dotSpacing: 17, gridScores: [NEUTRAL_SC
 const CHART_LAYOUT = { height: 84, dotSpacing: 22, gridScores: [1, NEUTRAL_SCORE, 5] };
 
 /** The thread motif: a coloured line with one mood dot per period that has entries. */
-export function MoodLine({ days, lineColour, isChart, ...range }: MoodLineProps) {
+export function MoodLine({ days, lineColour, isChart, axisLabels, ...range }: MoodLineProps) {
   const { colours, moodPack } = useAppearance();
   const [width, setWidth] = useState(0);
   const { height, dotSpacing, gridScores } = isChart ? CHART_LAYOUT : LINE_LAYOUT;
@@ -41,32 +46,43 @@ export function MoodLine({ days, lineColour, isChart, ...range }: MoodLineProps)
       accessible
       role="img"
       aria-label={`Mood over time: ${moodLabels.join(', ') || 'no moods'}`}
-      style={{ height }}
+
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 0 && (
-        <Svg width={width} height={height}>
-          <Path
-            d={gridScores.map((score) => `M0 ${getY(score)}H${width}`).join('')}
-            stroke={colours.border}
-            strokeDasharray="2 4"
+      <Svg width="100%" height={height} opacity={width > 0 ? 1 : 0}>
+        <Path
+          d={gridScores.map((score) => `M0 ${getY(score)}H${width}`).join('')}
+          stroke={colours.border}
+          strokeDasharray="2 4"
+        />
+        {dots.length > 1 && (
+          <Path d={buildCurvePath(dots)} fill="none" stroke={lineColour} strokeWidth={2} />
+        )}
+        {dots.map(({ x, y, mood }) => (
+          <Circle
+            key={x}
+            cx={x}
+            cy={y}
+            r={mood ? DOT_RADIUS : DOT_RADIUS - 2}
+            fill={mood?.colour ?? colours.surface}
+            stroke={mood ? colours.surface : lineColour}
+            strokeWidth={2}
           />
-          {dots.length > 1 && (
-            <Path d={buildCurvePath(dots)} fill="none" stroke={lineColour} strokeWidth={2} />
-          )}
-          {dots.map(({ x, y, mood }) => (
-            <Circle
-              key={x}
-              cx={x}
-              cy={y}
-              r={mood ? DOT_RADIUS : DOT_RADIUS - 2}
-              fill={mood?.colour ?? colours.surface}
-              stroke={mood ? colours.surface : lineColour}
-              strokeWidth={2}
-            />
+        ))}
+      </Svg>
+      {axisLabels && (
+        <Row style={styles.axis}>
+          {axisLabels.map((label) => (
+            <Text key={label} variant="label" colour="textSecondary">
+              {label}
+            </Text>
           ))}
-        </Svg>
+        </Row>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  axis: { justifyContent: 'space-between', marginTop: spacing.xs },
+});

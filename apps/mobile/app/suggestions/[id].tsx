@@ -1,0 +1,1 @@
+export { SuggestionReviewScreen as default } from '@/features/suggestions/suggestion-review-screen';

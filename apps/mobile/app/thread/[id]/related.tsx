@@ -1,0 +1,1 @@
+export { RelatedEntriesScreen as default } from '@/features/suggestions/related-entries-screen';

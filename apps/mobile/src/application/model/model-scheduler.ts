@@ -1,0 +1,23 @@
+import { debounce } from 'es-toolkit';
+
+import { type AppContext, reportRejection } from '../app-context';
+import { useEntitlement } from '../subscription/entitlement-store';
+import { useToday } from '../today-store';
+import { discoverThreadsIfDue } from './suggestion-use-cases';
+import { generateDueSummaries } from './summary-use-cases';
+
+/** Lets the screen finish its own queries first, and merges bursts of writes into one run. */
+const MODEL_TASK_DELAY_MS = 1_000;
+
+/** Runs due discovery and summaries after launch and after each event that can make them due. */
+export async function startModelTasks(context: AppContext): Promise<void> {
+  const scheduleTasks = debounce(async () => {
+    await reportRejection(context, discoverThreadsIfDue(context));
+    await reportRejection(context, generateDueSummaries(context));
+  }, MODEL_TASK_DELAY_MS);
+  context.events.on('foregrounded', scheduleTasks);
+  context.events.on('journalChanged', scheduleTasks);
+  useEntitlement.subscribe(scheduleTasks);
+  useToday.subscribe(scheduleTasks);
+  scheduleTasks();
+}

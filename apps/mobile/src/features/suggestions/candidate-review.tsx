@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import { PAGE_PADDING, spacing } from '@weft/tokens';
+import { partition, xor } from 'es-toolkit';
+import { type ComponentProps, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CandidateEntry } from '@/application/model/suggestion-queries';
+import { Button } from '@/shared/components/button';
+import { NavigationHeader, SectionHeading } from '@/shared/components/headers';
+import { Screen } from '@/shared/components/screen';
+import { formatEntryCount } from '@/shared/formatting/number-format';
+import { ThreadIdentity } from '@/shared/journal/thread-identity';
+
+import { CandidateCheckbox } from './candidate-entries';
+
+interface CandidateReviewProps extends Pick<ComponentProps<typeof ThreadIdentity>, 'thread'> {
+  title: string;
+  candidates: readonly CandidateEntry[];
+  /** The button shows this before the number of selected entries. */
+  submitLabel: string;
+  isSubmitting: boolean;
+  onSubmit(entryIds: string[]): void;
+}
+
+/** A screen that lists matched entries selected and less certain entries unselected. */
+export function CandidateReview({
+  title,
+  thread,
+  candidates,
+  submitLabel,
+  isSubmitting,
+  onSubmit,
+}: CandidateReviewProps) {
+  const [matches, possibleMatches] = partition(candidates, ({ isMatched }) => isMatched);
+  const [selectedIds, setSelectedIds] = useState(() => matches.map(({ id }) => id));
+  const headings = new Map([
+    [
+      matches[0],
+      <SectionHeading
+        key="matches"
+        title="Part of this story"
+        detail={formatEntryCount(matches.length)}
+      />,
+    ],
+    [
+      possibleMatches[0],
+      <SectionHeading
+        key="possible"
+        title="Might also belong"
+        detail={formatEntryCount(possibleMatches.length)}
+      />,
+    ],
+  ]);
+
+  return (
+    <Screen
+      scrolls={false}
+      header={<NavigationHeader title={title} />}
+      footer={
+        <Button
+          size="large"
+          label={`${submitLabel} ${formatEntryCount(selectedIds.length)}`}
+          disabled={selectedIds.length === 0}
+          isBusy={isSubmitting}
+          onPress={() => onSubmit(selectedIds)}
+        />
+      }
+    >
+      <FlashList
+        data={[...matches, ...possibleMatches]}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <ThreadIdentity isLarge thread={thread} caption="Untick any entry that doesn’t belong." />
+        }
+        renderItem={({ item }) => (
+          <>
+            {headings.has(item) && <View style={styles.heading}>{headings.get(item)}</View>}
+            <CandidateCheckbox
+              candidate={item}
+              isSelected={selectedIds.includes(item.id)}
+              onPress={() => setSelectedIds(xor(selectedIds, [item.id]))}
+            />
+          </>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: PAGE_PADDING },
+  heading: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
+});

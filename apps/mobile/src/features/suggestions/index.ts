@@ -1,0 +1,2 @@
+export { offerRelatedEntries, RelatedEntriesBanner } from './related-entries-offer';
+export { SuggestionsBanner } from './suggestions-banner';

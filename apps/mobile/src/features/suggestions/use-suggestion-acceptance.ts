@@ -1,0 +1,38 @@
+import { isRuleViolation } from '@weft/domain';
+import { router } from 'expo-router';
+
+import type { SuggestionDetails } from '@/application/model/suggestion-queries';
+import { acceptSuggestion } from '@/application/model/suggestion-use-cases';
+import { useAction } from '@/application/query-hooks';
+import { openPaywall } from '@/features/paywall';
+import { showToast } from '@/shared/components/toast';
+import { formatEntryCount } from '@/shared/formatting/number-format';
+import { playSuccessHaptic } from '@/shared/haptics';
+import { getThreadFormErrors } from '@/shared/journal/thread-form-errors';
+
+export function useSuggestionAcceptance({ id, colour }: SuggestionDetails) {
+  const acceptance = useAction(acceptSuggestion, null);
+
+  /** Resolves to true when the thread was created. */
+  async function acceptEntries(entryIds: readonly string[]): Promise<boolean> {
+    try {
+      const { thread, taggedCount } = await acceptance.mutateAsync({
+        suggestionId: id,
+        entryIds,
+        colour,
+      });
+      playSuccessHaptic();
+      showToast(`Thread created with ${formatEntryCount(taggedCount)}`, {
+        label: 'Open',
+        onPress: () => router.push(`/thread/${thread.id}`),
+      });
+      return true;
+    } catch (error) {
+      if (isRuleViolation(error, 'threadLimitReached')) openPaywall('unlimitedThreads');
+      else showToast(Object.values(getThreadFormErrors(error)).join(' '));
+      return false;
+    }
+  }
+
+  return { acceptEntries, isAccepting: acceptance.isPending || acceptance.isSuccess };
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useUnreadSummary } from '@/application/model/summary-queries';
+import { useFeatureAccess } from '@/application/subscription/entitlement-store';
+import { Banner } from '@/shared/components/banner';
+import { formatMonth } from '@/shared/formatting/date-format';
+
+export function UnreadSummaryBanner({ fallback = null }: { fallback?: ReactNode }) {
+  const summary = useUnreadSummary();
+  if (!useFeatureAccess('summaries') || !summary) return fallback;
+  return (
+    <Banner
+      icon="book"
+      title={`Your ${formatMonth(summary.month, 'month')} summary is ready`}
+      onPress={() => router.navigate(`/summaries/${summary.month}`)}
+    />
+  );
+}
+
+export function SummariesLink() {
+  return (
+    <UnreadSummaryBanner
+      fallback={
+        <Banner
+          icon="book"
+          title="Monthly summaries"
+          onPress={() => router.navigate('/summaries')}
+        />
+      }
+    />
+  );
+}
