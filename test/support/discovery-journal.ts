@@ -80,3 +80,14 @@ export function discoverInBodies(
   const journal = createMemoryJournal(buildModelEntries([...bodies, ...fillerBodies]), threads);
   return createDiscoveryModel(nodeScheduler).discoverThreads({ journal, dismissedSuggestions });
 }
+
+/** Returns the matched entry indices by suggestion name. */
+export async function findSubjects(bodies, options) {
+  const threads = await discoverInBodies(bodies, options);
+  return Object.fromEntries(
+    threads.map(({ name, matchedEntryIds }) => [
+      name,
+      matchedEntryIds.map((id) => Number(id.slice(1))).reverse(),
+    ]),
+  );
+}

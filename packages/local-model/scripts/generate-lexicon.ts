@@ -99,8 +99,9 @@ function getWordClass(senses: Sense[]): string {
   if (
     commonSenses.length <= MAX_PURSUIT_SENSE_COUNT &&
     commonSenses.some((sense) => sense.isPursuit)
-  )
+  ) {
     return 'pursuit';
+  }
   const getShare = (synsetType: number) =>
     countUses(commonSenses.filter((sense) => sense.synsetType === synsetType)) /
     countUses(commonSenses);

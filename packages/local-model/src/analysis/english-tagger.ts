@@ -61,8 +61,9 @@ function applyTag(token: Token, partOfSpeech: string, lemma: string | undefined)
   }
   const isFunctionWord = MISTAGGED_FUNCTION_WORDS.has(token.form);
   token.tag = isFunctionWord ? 'function' : (TAG_BY_PART_OF_SPEECH[partOfSpeech] ?? 'function');
-  if (token.tag === 'function' && !isFunctionWord && isUncommonWord(token.form))
+  if (token.tag === 'function' && !isFunctionWord && isUncommonWord(token.form)) {
     token.tag = 'untagged';
+  }
   // The tagger's lemma keeps diacritics, which `form` has removed.
   if (lemma !== undefined && lemma !== token.text.toLowerCase()) token.lemma = lemma.toLowerCase();
   if (token.tag === 'noun' || token.tag === 'properNoun') token.lemma = toSingular(token.lemma);

@@ -67,13 +67,20 @@ function rankStemmedLanguages(tokens: readonly Token[]) {
     .sort((first, second) => second.share - first.share);
 }
 
+/** Returns true when an unsupported language has more than `stopWordShare` of `tokens`. */
+function isSimilarLanguage(tokens: readonly Token[], stopWordShare: number): boolean {
+  return SIMILAR_STOP_WORDS.some((words) => getWordShare(tokens, words) > stopWordShare);
+}
+
 /** Recognizes notes such as "Frost. Lentil soup.", which have no function words. */
 function isTerseEnglish(tokens: readonly Token[]): boolean {
   const longTokens = tokens.filter((token) => token.form.length > 2);
   const share = getShare(longTokens, isEnglishWord);
+  if (share === 1) return true;
   return (
-    share === 1 ||
-    (share >= MIN_ENGLISH_WORD_SHARE && rankStemmedLanguages(longTokens).length === 0)
+    share >= MIN_ENGLISH_WORD_SHARE &&
+    rankStemmedLanguages(longTokens).length === 0 &&
+    !isSimilarLanguage(tokens, getWordShare(tokens, ENGLISH_STOP_WORDS))
   );
 }
 
@@ -84,7 +91,7 @@ function identifyLanguage(tokens: readonly Token[], text: string): Language {
     ({ language }) => (francScores.get(FRANC_CODES[language]) ?? 0) >= MIN_FRANC_SCORE,
   );
   const share = candidate?.share ?? getWordShare(tokens, ENGLISH_STOP_WORDS);
-  if (SIMILAR_STOP_WORDS.some((words) => getWordShare(tokens, words) > share)) return 'other';
+  if (isSimilarLanguage(tokens, share)) return 'other';
   return candidate?.language ?? (francScores.get('eng') === 1 ? 'en' : 'other');
 }
 

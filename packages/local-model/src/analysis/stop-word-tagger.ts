@@ -18,8 +18,8 @@ export function stemWord(form: string): string {
 export function tagByStopWords(tokens: readonly Token[], language: Language): Task<void> {
   return visitInBatches(tokens, (token) => {
     if (DIGIT_PATTERN.test(token.form)) token.tag = 'number';
-    else if (token.form.length === 1 || token.form.startsWith("'") || isStopWord(token, language))
+    else if (token.form.length === 1 || token.form.startsWith("'") || isStopWord(token, language)) {
       token.tag = 'function';
-    else token.lemma = stemWord(token.form);
+    } else token.lemma = stemWord(token.form);
   });
 }

@@ -50,8 +50,9 @@ export function* findAssociatedTerms(
     const words = yield* filterInBatches(new Set(entry.words), (word) =>
       isInformative(word, entry),
     );
-    for (const term of new Set(words.map((word) => word.lemma)))
+    for (const term of new Set(words.map((word) => word.lemma))) {
       entryCounts.set(term, (entryCounts.get(term) ?? 0) + 1);
+    }
   }
 
   const associatedTerms: AssociatedTerm[] = [];

@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit';
 
 import type { Task } from '../scheduling/task-runner';
-import type { Candidate } from './candidate';
 import { mergeNicknames } from './people/nicknames';
 import { findRelativeCandidates, resolveRoles } from './people/roles';
 import { mergeStoryOwners } from './people/story-owners';

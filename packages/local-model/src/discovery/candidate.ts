@@ -13,8 +13,8 @@ export interface Candidate {
   name: string;
   emoji: string | null;
   topic: Topic | null;
-  /** The words or space-separated compounds by which the writer refers to the subject. */
-  terms: string[];
+  /** The word or compound that names the subject. Null for a topic. */
+  term: string | null;
   /** How strongly one matched entry indicates a story. A distinctive subject has about 1. */
   weight: number;
   matches: Matches;
@@ -24,9 +24,9 @@ export interface Candidate {
 
 /** Returns a candidate for a subject that the taxonomy does not list. */
 export function createTermCandidate(
-  fields: Pick<Candidate, 'kind' | 'name' | 'terms' | 'weight' | 'matches'>,
+  fields: Pick<Candidate, 'kind' | 'name' | 'term' | 'weight' | 'matches'>,
 ): Candidate {
-  const key = `term:${fields.terms[0]}`;
+  const key = `term:${fields.term}`;
   return { ...fields, key, emoji: null, topic: null, possibleMatches: new Map() };
 }
 

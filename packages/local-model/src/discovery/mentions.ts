@@ -18,8 +18,9 @@ export const MAX_MENTIONS_PER_ENTRY = 20;
 export function* groupByEntry(mentions: Iterable<Mention>): Task<Matches> {
   const matches: Matches = new Map();
   yield* visitInBatches(mentions, (mention) => {
-    if (matches.get(mention.entry)?.length !== MAX_MENTIONS_PER_ENTRY)
+    if (matches.get(mention.entry)?.length !== MAX_MENTIONS_PER_ENTRY) {
       appendToGroup(matches, mention.entry, mention);
+    }
   });
   return matches;
 }
@@ -83,9 +84,9 @@ export function getMentionRanges(mentions: readonly Mention[]): TextRange[] {
     const start = entry.offsets[wordIndex] ?? 0;
     const end = (entry.offsets[lastIndex] ?? 0) + (entry.words[lastIndex]?.text.length ?? 0);
     const previousRange = ranges.at(-1);
-    if (previousRange && start <= previousRange.end)
+    if (previousRange && start <= previousRange.end) {
       previousRange.end = Math.max(previousRange.end, end);
-    else ranges.push({ start, end });
+    } else ranges.push({ start, end });
   }
   return ranges;
 }

@@ -72,8 +72,9 @@ export function* findTermCandidates(
     // A German noun can reach `minEntryCount` with its compounds.
     const canRecur = mentions.length >= minEntryCount || mentions[0]?.entry.language === 'de';
     if (nameCandidate) names.push(nameCandidate);
-    else if (canRecur)
+    else if (canRecur) {
       phrases.push(...(yield* findPhraseCandidates(corpus, term, mentions, options)));
+    }
     if (phrases.length > 2 * MAX_CANDIDATE_COUNT) phrases = selectBestSupported(phrases);
   }
   return [...names, ...phrases];

@@ -6,6 +6,7 @@ import { HEALTH_DOMAINS } from './areas/health-topics';
 import { HOME_DOMAINS } from './areas/home-topics';
 import { LEARNING_DOMAINS } from './areas/learning-topics';
 import { LEISURE_DOMAINS } from './areas/leisure-topics';
+import { MUSIC_DOMAINS } from './areas/music-topics';
 import { NATURE_DOMAINS } from './areas/nature-topics';
 import { RELATIONSHIPS_DOMAINS } from './areas/relationships-topics';
 import { SPORTS_DOMAINS } from './areas/sports-topics';
@@ -23,6 +24,7 @@ export const DOMAIN_DEFINITIONS = [
   ...HOME_DOMAINS,
   ...LEARNING_DOMAINS,
   ...LEISURE_DOMAINS,
+  ...MUSIC_DOMAINS,
   ...NATURE_DOMAINS,
   ...RELATIONSHIPS_DOMAINS,
   ...SPORTS_DOMAINS,

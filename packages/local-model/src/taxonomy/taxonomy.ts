@@ -80,8 +80,9 @@ function addTopic(taxonomy: Taxonomy, definition: TopicDefinition, domain: Topic
   for (const pattern of parseKeywords(definition.weak)) {
     insertKeyword(taxonomy.keywordTrie, pattern).weakTopics.push(topic);
   }
-  for (const { title } of [topic, ...topic.titleVariants])
+  for (const { title } of [topic, ...topic.titleVariants]) {
     taxonomy.topicsByNameKey.set(getThreadNameKey(title), topic);
+  }
   taxonomy.topics.push(topic);
   return topic;
 }

@@ -80,7 +80,7 @@ export function* findNameCandidate(
   return createTermCandidate({
     kind: usage.kind,
     name,
-    terms: [term],
+    term,
     weight: usage.kind === 'person' ? PERSON_WEIGHT : OTHER_NAME_WEIGHT,
     matches: yield* groupByEntry(mentions.concat(yield* findBarePossessives(corpus, term))),
   });

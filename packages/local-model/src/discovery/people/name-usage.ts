@@ -29,6 +29,10 @@ const MIN_PERSON_CONTEXT_SHARE = 0.15;
 /** A word without the evidence of capitals needs this share. */
 const MIN_UNCAPITALIZED_CONTEXT_SHARE = 0.3;
 const MAX_DETERMINER_SHARE = 0.2;
+/** A name that follows a determiner in this share of its mentions is no person. */
+const MIN_ARTICLE_SHARE = 0.5;
+/** A name can be this many times less frequent than the ordinary word with its spelling. */
+const MAX_LOWER_CASE_RATIO = 2;
 
 /** Returns true when `form` is a given name, or the lexicon lists it as a proper noun only. */
 export function isKnownName(form: string): boolean {
@@ -38,7 +42,6 @@ export function isKnownName(form: string): boolean {
 
 /** Returns true when the word `form` has a meaning besides being a name. */
 function isOrdinaryWordForm(form: string, sample: readonly Mention[]): boolean {
-  if (GIVEN_NAMES.has(form)) return false;
   if (!isMostlyEnglish(sample)) return !sample.every(isCapitalizedMention);
   return (
     !isKnownName(form) &&
@@ -118,31 +121,33 @@ function isUsedAsPerson(sample: readonly Mention[], isOrdinaryWord: boolean): bo
   );
 }
 
-/** Classifies the word `form` from a `sample` of its mentions. Returns null when it is no name. */
-export function classifyName(form: string, sample: readonly Mention[]): NameUsage | null {
-  const isGivenName = GIVEN_NAMES.has(form);
+/** Returns true when the writer capitalizes the word of `sample` where grammar does not require it. */
+function hasInformativeCapitals(sample: readonly Mention[]): boolean {
   const capitalCount = sample.filter(isCapitalizedMidClause).length;
   const lowerCaseCount = sample.filter((mention) => !isCapitalizedMention(mention)).length;
-  const usesCapitals =
-    capitalCount >= MIN_EVIDENCE_COUNT
-      ? capitalCount * 2 >= lowerCaseCount
-      : capitalCount > lowerCaseCount;
+  if (capitalCount < MIN_EVIDENCE_COUNT) return capitalCount > lowerCaseCount;
+  return lowerCaseCount <= capitalCount * MAX_LOWER_CASE_RATIO;
+}
+
+function hasPlaceContext(mention: Mention): boolean {
+  return hasForm(getPreviousWord(mention), PLACE_PREPOSITIONS) && !hasPersonContext(mention);
+}
+
+/** Classifies the word `form` from a `sample` of its mentions. Returns null when it is no name. */
+export function classifyName(form: string, sample: readonly Mention[]): NameUsage | null {
+  if (GIVEN_NAMES.has(form)) return { kind: 'person', isNameMention: () => true };
+  const usesCapitals = hasInformativeCapitals(sample);
   const isOrdinaryWord = isOrdinaryWordForm(form, sample);
-  if (!isGivenName && !usesCapitals && !isUsedAsPerson(sample, isOrdinaryWord)) return null;
+  if (!usesCapitals && !isUsedAsPerson(sample, isOrdinaryWord)) return null;
+  const takesArticle = getShare(sample, followsDeterminer) >= MIN_ARTICLE_SHARE;
+  // The phrase stage judges a capitalized ordinary word, as in "the Council".
+  if (isOrdinaryWord && takesArticle) return null;
 
   const personShare = getShare(sample, hasPersonContext);
-  const placeShare = getShare(
-    sample,
-    (mention) =>
-      hasForm(getPreviousWord(mention), PLACE_PREPOSITIONS) && !hasPersonContext(mention),
-  );
   const isPerson =
-    isGivenName ||
-    (personShare >= MIN_PERSON_CONTEXT_SHARE &&
-      personShare > placeShare &&
-      getShare(sample, followsDeterminer) < 0.5);
-  // The phrase stage judges a capitalized ordinary word, as in "the Council".
-  if (isOrdinaryWord && !isPerson && getShare(sample, followsDeterminer) >= 0.5) return null;
+    !takesArticle &&
+    personShare >= MIN_PERSON_CONTEXT_SHARE &&
+    personShare > getShare(sample, hasPlaceContext);
   return {
     kind: isPerson ? 'person' : 'name',
     isNameMention: (mention) => !isOrdinaryWord || isHomonymName(mention, usesCapitals),

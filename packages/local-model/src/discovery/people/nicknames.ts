@@ -22,8 +22,8 @@ function isShortForm(shortForm: string, name: string): boolean {
 function findAlias(people: readonly Candidate[], name: string): Candidate | undefined {
   const nicknames = NICKNAME_GROUPS.find((group) => group.has(name));
   return people.find(
-    ({ terms: [otherName = ''] }) =>
-      nicknames?.has(otherName) || isShortForm(name, otherName) || isShortForm(otherName, name),
+    ({ term }) =>
+      term && (nicknames?.has(term) || isShortForm(name, term) || isShortForm(term, name)),
   );
 }
 
@@ -32,12 +32,11 @@ export function* mergeNicknames(people: readonly Candidate[]): Task<Candidate[]>
   const mergedPeople: Candidate[] = [];
   for (const person of selectBestSupported(people)) {
     yield;
-    const alias = findAlias(mergedPeople, person.terms[0] ?? '');
+    const alias = findAlias(mergedPeople, person.term ?? '');
     const sharedEntries = yield* filterInBatches(alias?.matches.keys() ?? [], (entry) =>
       person.matches.has(entry),
     );
     if (alias && sharedEntries.length <= Math.max(1, person.matches.size * MAX_SHARED_SHARE)) {
-      alias.terms = [...alias.terms, ...person.terms];
       alias.matches = yield* mergeMatches(alias.matches, person.matches);
     } else {
       mergedPeople.push({ ...person });

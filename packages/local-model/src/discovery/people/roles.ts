@@ -58,8 +58,9 @@ function* findRoleHolder(
     const isOtherPerson = shared.some((role) =>
       getNames(role).some((name) => areInSameSentence(role, name)),
     );
-    if (hasApposition || !isOtherPerson)
+    if (hasApposition || !isOtherPerson) {
       holders.push({ person, hasApposition, sharedCount: shared.length });
+    }
   }
   const [namedHolder, ...otherNamedHolders] = holders.filter((holder) => holder.hasApposition);
   if (otherNamedHolders.length > 0) return null;
@@ -93,15 +94,15 @@ export function* resolveRoles(corpus: Corpus, people: readonly Candidate[]): Tas
     const { person, isCertain } = holder;
     const field = isCertain ? 'matches' : 'possibleMatches';
     person[field] = yield* mergeMatches(person[field], yield* groupByEntry(roleMentions));
-    if (isCertain) person.terms = [...person.terms, role];
   }
   return resolvedPeople;
 }
 
 /** Extends "madre" to "mi madre". A German possessive is inflected for case, so it is left out. */
 function includePossessive(mention: Mention): Mention {
-  if (getDeterminerKind(mention) !== 'firstPerson' || mention.entry.language === 'de')
+  if (getDeterminerKind(mention) !== 'firstPerson' || mention.entry.language === 'de') {
     return mention;
+  }
   return { entry: mention.entry, wordIndex: mention.wordIndex - 1, wordCount: 2 };
 }
 
@@ -128,7 +129,7 @@ export function* findRelativeCandidates(corpus: Corpus): Task<Candidate[]> {
       createTermCandidate({
         kind: 'person',
         name: name.value,
-        terms,
+        term: terms[0] ?? null,
         weight: PERSON_WEIGHT,
         matches: yield* groupByEntry(mentions),
       }),

@@ -47,8 +47,9 @@ function* findOwner(
       names.some((name) => isLink(name, story.matches.get(entry) ?? [], rule)),
     );
     const minLinkCount = rule.words ? 1 : story.matches.size * MIN_LINK_SHARE;
-    if (linked.length >= minLinkCount)
+    if (linked.length >= minLinkCount) {
       owners.push({ individual, linkCount: linked.length, sharedCount: shared.length });
+    }
   }
   return maxBy(owners, (owner) => owner.linkCount);
 }

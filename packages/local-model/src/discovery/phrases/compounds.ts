@@ -41,8 +41,9 @@ export function* findCompounds(
   });
   // The tagger is unreliable on rare words, so half of the mentions decide for all.
   for (const [form, { length }] of mentionsByForm) {
-    if (length < minCount || (modifierCounts.get(form) ?? 0) * 2 < length)
+    if (length < minCount || (modifierCounts.get(form) ?? 0) * 2 < length) {
       mentionsByForm.delete(form);
+    }
   }
   return mentionsByForm;
 }

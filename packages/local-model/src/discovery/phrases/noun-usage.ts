@@ -56,8 +56,9 @@ const NON_NOUN_PATTERN = /^\d|(?:ed|ly|ish|est)$/;
 
 function hasPursuitContext(mention: Mention): boolean {
   const previousWord = getPreviousWord(mention);
-  if (hasForm(previousWord, COMPOUND_LINKERS))
+  if (hasForm(previousWord, COMPOUND_LINKERS)) {
     return hasForm(getPreviousWord(mention, 2), OCCASION_NOUNS);
+  }
   return (
     hasForm(getNextWord(mention), OCCASION_NOUNS) || PURSUIT_VERBS.has(previousWord?.lemma ?? '')
   );
@@ -70,8 +71,9 @@ function isEnglishNounMention(mention: Mention, word: Word, term: string): boole
     isGuess &&
     !hasNounContext(mention.entry.words, mention.wordIndex) &&
     !hasPursuitContext(mention)
-  )
+  ) {
     return false;
+  }
   if (getWordClass(term) === 'pursuit') return true;
   if (isGerund(word)) {
     return (
@@ -107,8 +109,9 @@ export function isNounMention(mention: Mention, term: string): boolean {
 
 /** Returns the rarity of `term`, adjusted for its class. Returns 0 when it is never a subject. */
 export function getTermSpecificity(term: string, isEnglish: boolean): number {
-  if (term.length < MIN_TERM_LENGTH || CONVENTIONAL_NAMES.has(term) || OCCASION_NOUNS.has(term))
+  if (term.length < MIN_TERM_LENGTH || CONVENTIONAL_NAMES.has(term) || OCCASION_NOUNS.has(term)) {
     return 0;
+  }
   if (!isEnglish) {
     const rarity = Math.min(
       MAX_STEM_RARITY,

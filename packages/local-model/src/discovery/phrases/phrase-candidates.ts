@@ -23,8 +23,9 @@ const MIN_UNTAGGED_NOUN_SHARE = 0.2;
 const MIN_UNAMBIGUOUS_SPECIFICITY = 12;
 
 function toWeight(specificity: number): number {
-  if (specificity > FULL_SPECIFICITY)
+  if (specificity > FULL_SPECIFICITY) {
     return 1 + (specificity - FULL_SPECIFICITY) * WEIGHT_PER_EXCESS_SPECIFICITY;
+  }
   return (specificity - MIN_SPECIFICITY) / (FULL_SPECIFICITY - MIN_SPECIFICITY);
 }
 
@@ -42,7 +43,7 @@ function* buildCandidate(
     createTermCandidate({
       kind: 'phrase',
       name: formatPhraseTitle(sample),
-      terms: [term],
+      term,
       weight,
       matches,
     }),

@@ -100,8 +100,11 @@ export function* isKnownStory(
   for (const story of stories) {
     if (story.nameKey === nameKey || story.subjectKeys.includes(candidate.key)) return true;
     if (yield* hasSameEntries(corpus, candidate, story)) return true;
-    if ((yield* calculateRedundancy(corpus, candidate.matches, story.nameMatches)) > MAX_REDUNDANCY)
+    if (
+      (yield* calculateRedundancy(corpus, candidate.matches, story.nameMatches)) > MAX_REDUNDANCY
+    ) {
       return true;
+    }
   }
   return false;
 }

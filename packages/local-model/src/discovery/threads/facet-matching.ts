@@ -15,12 +15,7 @@ import {
   mergeMatches,
 } from '../mentions';
 import { isKnownName } from '../people/name-usage';
-import {
-  isBroadTopic,
-  isTopicMatch,
-  toMatches,
-  type TopicEvidence,
-} from '../topics/topic-evidence';
+import { isTopicMatch, toMatches, type TopicEvidence } from '../topics/topic-evidence';
 import type { TopicIndex } from '../topics/topic-index';
 import type { Facet } from './thread-facets';
 

@@ -73,8 +73,9 @@ export function* findFacets(text: string, taxonomy: Taxonomy): Task<Facet[]> {
     if (
       !isSubjectWord(word, entry.words.length) ||
       hits.some((hit) => areOverlapping(hit, mention))
-    )
+    ) {
       return;
+    }
     const terms = [
       ...new Set([word.form, entry.language === 'en' ? word.lemma : toSingular(word.form)]),
     ];

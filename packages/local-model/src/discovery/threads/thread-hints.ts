@@ -42,8 +42,9 @@ export function createThreadHintFinder(
   return function* findThreadHints(request) {
     if (request.threads.length === 0) return [];
     const key = getCacheKey(request);
-    if (cache?.key !== key)
+    if (cache?.key !== key) {
       cache = { key, getProfiles: shareTask(buildProfiles(request, taxonomy)) };
+    }
     const profiles = yield* cache.getProfiles();
     const textIndex = yield* indexTopics(yield* createTextCorpus(request.text), taxonomy);
     const threadIds: string[] = [];

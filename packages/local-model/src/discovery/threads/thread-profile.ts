@@ -45,8 +45,9 @@ function* learnFacets(
     if (
       !topic ||
       shared.length < (isBroadTopic(topic) ? MIN_BROAD_TOPIC_ENTRY_COUNT : MIN_TAGGED_ENTRY_COUNT)
-    )
+    ) {
       continue;
+    }
     const recall = shared.length / taggedEntries.size;
     const precision = correctForChance(
       shared.length / matched.length,

@@ -34,8 +34,9 @@ function collectHits(
   if (children && word && (wordCount === 0 || !startsClause(word))) {
     const otherTerm = word.tag === 'number' ? NUMBER_TERM : word.lemma;
     collectHits(children.get(word.form), entry, wordIndex, wordCount + 1, hits);
-    if (otherTerm !== word.form)
+    if (otherTerm !== word.form) {
       collectHits(children.get(otherTerm), entry, wordIndex, wordCount + 1, hits);
+    }
   }
   if (keywords.length === 0) return;
   for (const keyword of keywords) hits.push({ entry, wordIndex, wordCount, keyword });

@@ -5,35 +5,44 @@ import { filterInBatches, type Task, visitInBatches } from '../../scheduling/tas
 import type { Topic } from '../../taxonomy/taxonomy';
 import { type Candidate, getTopicKey } from '../candidate';
 import { findConstantMentions, sampleEvenly } from '../mentions';
-import { isBroadTopic, isTopicMatch, toMatches, type TopicEvidence } from './topic-evidence';
+import {
+  getChanceScore,
+  isBroadTopic,
+  isTopicMatch,
+  toMatches,
+  type TopicEvidence,
+} from './topic-evidence';
 import type { TopicIndex } from './topic-index';
 import { selectTopicTitle } from './topic-title';
 
+/** A topic that this many entries name can absorb other topics and match on less evidence. */
 const MIN_ESTABLISHED_ENTRY_COUNT = 2;
 /** A writer who names a story by one word in this many entries would do so in the next. */
 const MIN_HABIT_ENTRY_COUNT = 4;
-const WEAK_SCORE_PER_ROOT_WORD = 0.12;
 const WEIGHT_BY_CATEGORY = { story: 1.3, individual: 0.95, pastime: 0.75, routine: 0.35 };
-const DOMAIN_WEIGHT = 0.9;
+const MAX_DOMAIN_WEIGHT = 0.9;
 /** An entry with this score counts fully toward the weight of a broad topic. */
 const FULL_SCORE = 1.5;
 /** The value of an entry that does not name the topic itself, as a fraction of one that does. */
 const VALUE_BY_BASIS = { strong: 1, inherited: 0.75, weak: 0.65 };
+/** The value of a lone keyword in a long entry, which is often a figure of speech. */
+const PASSING_MENTION_VALUE = 0.65;
 /** A topic absorbs an included topic that has at most this many times its own entries. */
 const MAX_INCLUDED_RATIO = 2.5;
 const MAX_INCLUDED_DOMAIN_RATIO = 2;
 const NEARBY_MONTH_OFFSETS = [-2, -1, 0, 1, 2];
 
 /** Returns how clearly an entry is about its topic, in (0, 1]. */
-function calculateEntryValue({ topic, basis, score, focus }: TopicEvidence): number {
+function calculateEntryValue({ entry, topic, basis, score, focus }: TopicEvidence): number {
   if (isBroadTopic(topic)) return VALUE_BY_BASIS[basis] * Math.min(1, score / FULL_SCORE);
-  return VALUE_BY_BASIS[basis] * (topic.category === 'story' ? 1 : (1 + focus) / 2);
+  if (topic.category !== 'story') return (VALUE_BY_BASIS[basis] * (1 + focus)) / 2;
+  return score < getChanceScore(entry) ? PASSING_MENTION_VALUE : VALUE_BY_BASIS[basis];
 }
 
 function calculateWeight(topic: Topic, evidenceList: readonly TopicEvidence[]): number {
   const categoryWeight = WEIGHT_BY_CATEGORY[topic.category];
   const meanValue = meanBy(sampleEvenly(evidenceList), calculateEntryValue);
-  return meanValue * (topic.domain ? categoryWeight : Math.min(categoryWeight, DOMAIN_WEIGHT));
+  return meanValue * (topic.domain ? categoryWeight : Math.min(categoryWeight, MAX_DOMAIN_WEIGHT));
 }
 
 function getMonthNumber({ entry: { entryDate } }: TopicEvidence): number {
@@ -46,8 +55,9 @@ function* findIncludedEvidence(
   strongEvidence: readonly TopicEvidence[],
   evidenceByTitle: TopicIndex['evidenceByTitle'],
 ): Task<TopicEvidence[]> {
-  if (topic.includedTitles.length === 0 || strongEvidence.length < MIN_ESTABLISHED_ENTRY_COUNT)
+  if (topic.includedTitles.length === 0 || strongEvidence.length < MIN_ESTABLISHED_ENTRY_COUNT) {
     return [];
+  }
   const months = new Set<number>();
   yield* visitInBatches(strongEvidence, (evidence) => {
     for (const offset of NEARBY_MONTH_OFFSETS) months.add(getMonthNumber(evidence) + offset);
@@ -70,7 +80,7 @@ function* findIncludedEvidence(
 
 /** Returns true when an entry's weak keywords exceed what chance gives an entry of its length. */
 function hasDenseWeakEvidence({ entry, score, focus }: TopicEvidence): boolean {
-  return focus === 1 && score >= WEAK_SCORE_PER_ROOT_WORD * Math.sqrt(entry.words.length);
+  return focus === 1 && score >= getChanceScore(entry);
 }
 
 /** Weak keywords count for more in a story that several entries name. */
@@ -78,8 +88,9 @@ function* selectMatchRule(
   topic: Topic,
   strongEvidence: readonly TopicEvidence[],
 ): Task<(evidence: TopicEvidence) => boolean> {
-  if (isBroadTopic(topic) || strongEvidence.length < MIN_ESTABLISHED_ENTRY_COUNT)
+  if (isBroadTopic(topic) || strongEvidence.length < MIN_ESTABLISHED_ENTRY_COUNT) {
     return isTopicMatch;
+  }
   const hasNamingHabit =
     strongEvidence.length >= MIN_HABIT_ENTRY_COUNT &&
     findConstantMentions(yield* toMatches(strongEvidence));
@@ -111,7 +122,7 @@ function* buildCandidate(
     name: yield* selectTopicTitle(corpus, topic, matched),
     emoji: topic.emoji,
     topic,
-    terms: [],
+    term: null,
     weight: calculateWeight(topic, matched),
     matches: yield* toMatches(matched),
     possibleMatches: yield* toMatches(unmatched),

@@ -28,6 +28,7 @@ export interface TopicEvidence {
   focus: number;
 }
 
+/** Each repeat of a keyword in an entry has this fraction of the previous one's weight. */
 const REPEATED_KEYWORD_FACTOR = 0.35;
 /** "After work" and "home from work" are the setting of something else. */
 const SETTING_PREPOSITIONS = parseWordSet('after before until during since from');
@@ -43,6 +44,9 @@ const MAX_WEAK_WEIGHT = 0.6;
 /** The limit for an everyday word, such as "mug", as a keyword of a specific topic. */
 const MAX_EVERYDAY_WEIGHT = 0.3;
 
+/** The chance score grows with the square root of an entry's word count. */
+const CHANCE_SCORE_PER_ROOT_WORD = 0.12;
+/** Weaker evidence is discarded. */
 const MIN_POSSIBLE_SCORE = 0.4;
 const MIN_MATCH_SCORE = 0.95;
 const MIN_FOCUS = 0.8;
@@ -141,12 +145,18 @@ export function isBroadTopic(topic: Topic): boolean {
   return topic.domain === null || topic.category === 'routine';
 }
 
+/** Returns the score that weak keywords seldom reach by chance in an entry of this length. */
+export function getChanceScore({ words }: CorpusEntry): number {
+  return CHANCE_SCORE_PER_ROOT_WORD * Math.sqrt(words.length);
+}
+
 /**
  * A specific topic matches on one strong keyword. A broad topic, or weak keywords alone, must be
  * what the entry is mainly about, so that passing mentions are not collected.
  */
-export function isTopicMatch({ topic, basis, score, focus }: TopicEvidence): boolean {
+export function isTopicMatch({ entry, topic, basis, score, focus }: TopicEvidence): boolean {
   if (basis === 'strong' && !isBroadTopic(topic)) return true;
+  if (basis === 'weak' && score < getChanceScore(entry)) return false;
   return score >= SELF_SUFFICIENT_SCORE || (score >= MIN_MATCH_SCORE && focus >= MIN_FOCUS);
 }
 

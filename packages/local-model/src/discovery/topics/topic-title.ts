@@ -28,8 +28,9 @@ function* countEntriesWithPatterns(
   const matchedEntries = new Set<CorpusEntry>();
   for (const pattern of patterns) {
     yield* visitInBatches(yield* findMentions(corpus, pattern.terms[0] ?? ''), (mention) => {
-      if (entries.has(mention.entry) && matchesPattern(mention, pattern))
+      if (entries.has(mention.entry) && matchesPattern(mention, pattern)) {
         matchedEntries.add(mention.entry);
+      }
     });
   }
   return matchedEntries.size;
@@ -49,8 +50,9 @@ function* selectTitleVariant(
   let selected = { title: topic.title, entryCount: 0 };
   for (const { title, patterns } of topic.titleVariants) {
     const entryCount = yield* countEntriesWithPatterns(corpus, entries, patterns);
-    if (entryCount >= minEntryCount && entryCount > selected.entryCount)
+    if (entryCount >= minEntryCount && entryCount > selected.entryCount) {
       selected = { title, entryCount };
+    }
   }
   return selected.title;
 }
