@@ -65,7 +65,9 @@ function applyTag(token: Token, partOfSpeech: string, lemma: string | undefined)
     token.tag = 'untagged';
   }
   // The tagger's lemma keeps diacritics, which `form` has removed.
-  if (lemma !== undefined && lemma !== token.text.toLowerCase()) token.lemma = lemma.toLowerCase();
+  if (lemma && lemma !== token.form && lemma !== token.text.toLowerCase()) {
+    token.lemma = lemma.toLowerCase();
+  }
   if (token.tag === 'noun' || token.tag === 'properNoun') token.lemma = toSingular(token.lemma);
 }
 

@@ -38,7 +38,7 @@ const URL_SOURCE = 'https?://\\S+';
 const WORD_SOURCE = `(?:O['’](?=[A-Z]))?[${LETTER}]+(?:&[${LETTER}]+|['’][tT](?![${LETTER}]))?`;
 const CLITIC_SOURCE = `['’](?:[sS]|m|d|ll|re|ve)(?![${LETTER}])`;
 const TOKEN_PATTERN = new RegExp(`(${URL_SOURCE})|${WORD_SOURCE}|${CLITIC_SOURCE}`, 'g');
-const NON_ASCII_PATTERN = /[^ -~]/;
+const FOLDED_CHARACTER_PATTERN = /[\u00c0-\u1eff’]/;
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 /** A longer run of letters is no word, and would stall the tagger's regular expressions. */
 const MAX_WORD_LENGTH = 40;
@@ -46,7 +46,7 @@ const TOKENS_PER_CHECKPOINT = 300;
 
 function foldWord(text: string): string {
   const lowerCaseText = text.toLowerCase();
-  if (!NON_ASCII_PATTERN.test(text)) return lowerCaseText;
+  if (!FOLDED_CHARACTER_PATTERN.test(text)) return lowerCaseText;
   return lowerCaseText.normalize('NFD').replace(DIACRITIC_PATTERN, '').replace('’', "'");
 }
 
@@ -60,13 +60,14 @@ function toSeparator(gap: string): Separator {
 /** Returns the Latin-script words of `text`, untagged and with `form` as their lemma. */
 export function* tokenize(text: string, sentences: readonly TextRange[]): Task<Token[]> {
   const tokens: Token[] = [];
+  const isPlainText = !FOLDED_CHARACTER_PATTERN.test(text);
   let previousEnd = 0;
   let sentenceEnd = 0;
   let sentenceIndex = 0;
   for (const match of text.matchAll(TOKEN_PATTERN)) {
     const word = match[0];
     if (match[1] !== undefined || word.length > MAX_WORD_LENGTH) continue;
-    const form = foldWord(word);
+    const form = isPlainText ? word.toLowerCase() : foldWord(word);
     if (form === '') continue;
     const start = match.index;
     const separator = start >= sentenceEnd ? '.' : toSeparator(text.slice(previousEnd, start));

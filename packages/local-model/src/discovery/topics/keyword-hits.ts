@@ -60,15 +60,15 @@ export function* findKeywordHits(
 ): Task<KeywordHit[]> {
   const hits: KeywordHit[] = [];
   if (entry.language !== 'en' && entry.language !== 'undetermined') return hits;
+  const wordHits: KeywordHit[] = [];
   let hiddenStart = 0;
   let hiddenEnd = 0;
   for (let wordIndex = 0; wordIndex < entry.words.length; wordIndex++) {
     if (wordIndex % WORDS_PER_CHECKPOINT === 0) yield;
-    const wordHits: KeywordHit[] = [];
     collectHits(keywordTrie, entry, wordIndex, 0, wordHits);
     if (wordHits.length === 0) continue;
     if (wordHits.length > 1) wordHits.sort((first, second) => second.wordCount - first.wordCount);
-    for (const hit of wordHits) {
+    for (const hit of wordHits.splice(0)) {
       const { strongTopics, weakTopics } = hit.keyword;
       const end = wordIndex + hit.wordCount;
       const isHidden = end < hiddenEnd || (end === hiddenEnd && wordIndex > hiddenStart);
