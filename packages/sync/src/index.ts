@@ -1,4 +1,9 @@
+export { eraseCloudJournal } from './cloud-erasure';
 export { areEntriesEqual, mergeEntries } from './entry-merge';
 export * from './record-format';
+export type { RecordHistory } from './record-history';
+export { runSync } from './sync-runner';
+export type { ListedFile, QueuedRecord, SyncTransaction, TrackedFile, UploadGroup } from './sync-storage';
+export { UNKNOWN_REVISION } from './sync-storage';
 export { mergeDuplicateThreads, mergeThreads, resolveThreadIds } from './thread-merge';
 export { supersedeDeletion } from './version-order';

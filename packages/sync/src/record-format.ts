@@ -11,6 +11,7 @@ export const FILE_LOCATIONS = {
   erasure: { directory: 'erasures', extension: 'json' },
 } as const;
 export type FileType = keyof typeof FILE_LOCATIONS;
+export const FILE_TYPES = Object.keys(FILE_LOCATIONS) as FileType[];
 export type RecordType = Extract<FileType, 'entry' | 'thread'>;
 
 const threadRecordSchema = threadSchema.extend({
@@ -40,12 +41,11 @@ export function getFilePath(type: FileType, id: string): string {
 /** Returns null unless `path` is exactly what `getFilePath` returns for a valid id. */
 export function parseFilePath(path: string): { type: FileType; id: string } | null {
   const id = path.slice(path.indexOf('/') + 1, path.lastIndexOf('.'));
-  const fileTypes = Object.keys(FILE_LOCATIONS) as FileType[];
-  const type = fileTypes.find((fileType) => getFilePath(fileType, id) === path);
+  const type = FILE_TYPES.find((fileType) => getFilePath(fileType, id) === path);
   return type && idSchema.safeParse(id).success ? { type, id } : null;
 }
 
-function serializeRecord(fields: object, versionVector?: VersionVector): Uint8Array {
+export function serializeRecord(fields: object, versionVector?: VersionVector): Uint8Array {
   const record = { formatVersion: RECORD_FORMAT_VERSION, ...fields, versionVector };
   return new TextEncoder().encode(JSON.stringify(record));
 }

@@ -1,3 +1,103 @@
-import type { AppContext } from '../app-context';
+import { Mutex } from 'async-mutex';
+import { debounce, memoize } from 'es-toolkit';
 
-export async function startSync(_context: AppContext): Promise<void> {}
+import { type AppContext, reportRejection } from '../app-context';
+import { disconnectSync, syncJournal } from './sync-journal';
+import { refreshSyncStatus, type SyncFailure, useSyncStatus } from './sync-status-store';
+
+const WRITE_DEBOUNCE_MS = 1500;
+const MIN_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 300_000;
+/** After any other failure, only a trigger starts the next run. */
+const RETRIED_FAILURES: readonly (SyncFailure | null)[] = [
+  'unreachable',
+  'rateLimited',
+  'serverError',
+];
+
+function createSyncScheduler(context: AppContext) {
+  const mutex = new Mutex();
+  let queuedRun: Promise<void> | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryCount = 0;
+  let isAwaitingRetryAfter = false;
+
+  function scheduleRetry(retryAfterMs: number) {
+    const backoffMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** retryCount++, MAX_RETRY_DELAY_MS);
+    isAwaitingRetryAfter = retryAfterMs > 0;
+    retryTimer = setTimeout(
+      () => {
+        isAwaitingRetryAfter = false;
+        void requestSync();
+      },
+      Math.max(backoffMs, retryAfterMs),
+    );
+  }
+
+  async function runQueuedSync() {
+    queuedRun = null;
+    if (!useSyncStatus.getState().isConnected || isAwaitingRetryAfter) return;
+    clearTimeout(retryTimer);
+    useSyncStatus.setState({ isRunning: true, peakPendingCount: 0 });
+    const result = await syncJournal(context).catch((error: unknown) => {
+      context.crashReporter.reportError(error);
+      return { failure: 'unexpected', retryAfterMs: 0 } as const;
+    });
+    await reportRejection(context, refreshSyncStatus(context));
+    const { failure = null, retryAfterMs = 0 } = result ?? {};
+    useSyncStatus.setState({ isRunning: false, failure });
+
+    const { pendingCount, peakPendingCount } = useSyncStatus.getState();
+    if (failure === null || pendingCount < peakPendingCount) retryCount = 0;
+    if (RETRIED_FAILURES.includes(failure)) scheduleRetry(retryAfterMs);
+  }
+
+  /** Resolves after a run that starts after this call. Never rejects. */
+  function requestSync(): Promise<void> {
+    return (queuedRun ??= mutex.runExclusive(runQueuedSync));
+  }
+
+  return {
+    requestSync,
+    /** Runs `task` while no sync is running. */
+    runExclusive: (task: () => Promise<void>) => mutex.runExclusive(task),
+  };
+}
+
+export const getSyncScheduler = memoize(createSyncScheduler);
+
+/** Syncs now, on foregrounding, shortly after each write and when a connection returns. */
+export async function startSync(context: AppContext): Promise<void> {
+  const { cloud, events, networkMonitor } = context;
+  const { requestSync } = getSyncScheduler(context);
+
+  async function syncLocalChanges() {
+    await refreshSyncStatus(context);
+    if (useSyncStatus.getState().recordUploadCount > 0) await requestSync();
+  }
+
+  const scheduleUpload = debounce(
+    () => void reportRejection(context, syncLocalChanges()),
+    WRITE_DEBOUNCE_MS,
+  );
+  events.on('journalChanged', () => {
+    if (!useSyncStatus.getState().isConnected) return;
+    void reportRejection(context, refreshSyncStatus(context));
+    scheduleUpload();
+  });
+  events.on('foregrounded', () => void requestSync());
+  events.on('dataErased', () => void reportRejection(context, disconnectSync(context)));
+
+  let wasOnline = true;
+  networkMonitor.subscribe((isOnline) => {
+    if (isOnline && !wasOnline) void requestSync();
+    if (!isOnline && useSyncStatus.getState().isConnected) {
+      useSyncStatus.setState(({ failure }) => ({ failure: failure ?? 'unreachable' }));
+    }
+    wasOnline = isOnline;
+  });
+
+  await refreshSyncStatus(context);
+  // The iOS keychain keeps a token across a reinstallation.
+  await (useSyncStatus.getState().isConnected ? requestSync() : cloud?.auth.signOut());
+}

@@ -1,12 +1,28 @@
-import { sql } from 'drizzle-orm';
+import type { QueuedRecord, RecordType, UploadGroup } from '@weft/sync';
+import { and, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 
 import type { Executor } from './database';
-import { syncQueue } from './schema/sync-schema';
-import { insertInBatches } from './sql-expressions';
+import { entryThreads, threads } from './schema/journal-schema';
+import { syncFiles, syncQueue } from './schema/sync-schema';
+import { insertInBatches, isOneOf } from './sql-expressions';
 
-type RecordType = typeof syncQueue.$inferSelect.recordType;
+const isConflictCopy = sql`exists (
+  select 1 from entries where id = ${syncQueue.recordId} and conflict_source_id is not null)`;
 
-/** Queues the records for upload. Called in the transaction that changes them. */
+const UPLOAD_GROUP_CONDITIONS = {
+  threads: eq(syncQueue.recordType, 'thread'),
+  conflictCopies: and(eq(syncQueue.recordType, 'entry'), isConflictCopy),
+  entries: eq(syncQueue.recordType, 'entry'),
+};
+
+const isQueuedAmong = (recordType: RecordType, recordIds: readonly string[]) =>
+  and(eq(syncQueue.recordType, recordType), isOneOf(syncQueue.recordId, recordIds));
+
+/**
+ * Queues the records for upload. Called in the transaction that changes them. A deleted thread also
+ * queues the entries that still have its tag, which the caller removes next.
+ */
 export async function markForSync(
   executor: Executor,
   recordType: RecordType,
@@ -21,4 +37,56 @@ export async function markForSync(
         set: { changeCount: sql`${syncQueue.changeCount} + 1` },
       }),
   );
+  if (recordType !== 'thread' || recordIds.length === 0) return;
+  const tags = await executor
+    .select({ entryId: entryThreads.entryId })
+    .from(entryThreads)
+    .innerJoin(threads, eq(threads.id, entryThreads.threadId))
+    .where(and(isOneOf(threads.id, recordIds), isNotNull(threads.deletedAt)));
+  await markForSync(executor, 'entry', tags.map(({ entryId }) => entryId));
+}
+
+export async function listQueuedRecords(
+  executor: Executor,
+  group: UploadGroup,
+  excludedIds: readonly string[],
+  limit: number,
+): Promise<QueuedRecord[]> {
+  return executor
+    .select({ id: syncQueue.recordId, changeCount: syncQueue.changeCount })
+    .from(syncQueue)
+    .leftJoin(
+      syncFiles,
+      and(eq(syncFiles.type, syncQueue.recordType), eq(syncFiles.id, syncQueue.recordId)),
+    )
+    .where(
+      and(
+        UPLOAD_GROUP_CONDITIONS[group],
+        isNull(syncFiles.problem),
+        not(isOneOf(syncQueue.recordId, excludedIds)),
+      ),
+    )
+    .limit(limit);
+}
+
+export async function dequeueRecords(
+  executor: Executor,
+  recordType: RecordType,
+  recordIds: readonly string[],
+): Promise<void> {
+  await executor.delete(syncQueue).where(isQueuedAmong(recordType, recordIds));
+}
+
+export async function dequeueUnchangedRecords(
+  executor: Executor,
+  recordType: RecordType,
+  records: readonly QueuedRecord[],
+): Promise<void> {
+  const groups = groupBy(records, ({ changeCount }) => changeCount);
+  for (const [changeCount, group] of Object.entries(groups)) {
+    const recordIds = group.map(({ id }) => id);
+    await executor
+      .delete(syncQueue)
+      .where(and(isQueuedAmong(recordType, recordIds), eq(syncQueue.changeCount, Number(changeCount))));
+  }
 }

@@ -1,4 +1,6 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { FileType, RecordHistory, RecordProblem } from '@weft/sync';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** Records with local changes that cloud storage does not have yet. */
 export const syncQueue = sqliteTable(
@@ -17,3 +19,39 @@ export const threadMerges = sqliteTable('thread_merges', {
   threadId: text().primaryKey(),
   mergedIntoId: text().notNull(),
 });
+
+/** Has one row once the user has connected an account. */
+export const syncState = sqliteTable('sync_state', {
+  accountId: text().primaryKey(),
+  /** New for each connection and null while disconnected. A run stops when it changes. */
+  deviceId: text(),
+  cursor: text(),
+  acceptsErasures: integer({ mode: 'boolean' }).notNull(),
+  formatVersion: integer().notNull(),
+  lastSyncedAt: integer(),
+});
+
+/** What this device knows of each file in cloud storage. Holds no journal content. */
+export const syncFiles = sqliteTable(
+  'sync_files',
+  {
+    type: text().$type<FileType>().notNull(),
+    id: text().notNull(),
+    remoteRevision: text(),
+    syncedRevision: text(),
+    modifiedAt: integer().notNull().default(0),
+    problem: text().$type<RecordProblem>(),
+    /** False for a photo whose entry has not arrived yet, which therefore must not be deleted. */
+    wasReferenced: integer({ mode: 'boolean' }).notNull().default(false),
+    history: text({ mode: 'json' }).$type<RecordHistory>(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.type, table.id] }),
+    index('sync_files_changed')
+      .on(table.type, table.modifiedAt)
+      .where(sql`remote_revision is not synced_revision`),
+    index('sync_files_problem')
+      .on(table.problem)
+      .where(sql`problem is not null`),
+  ],
+);

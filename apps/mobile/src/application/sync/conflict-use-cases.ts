@@ -1,0 +1,66 @@
+import { type Entry, getNextUpdatedAt } from '@weft/domain';
+import { pick, union, unionBy } from 'es-toolkit';
+
+import type { Executor } from '@/infrastructure/database/database';
+import { findEntry, saveEntries } from '@/infrastructure/database/entry-repository';
+
+import { type AppContext, writeJournal } from '../app-context';
+
+export interface Conflict {
+  copy: Entry;
+  /** Null when the copy holds an edit that lost to a deletion. */
+  original: Entry | null;
+}
+
+export type ConflictChoice = 'original' | 'copy' | 'both';
+
+const VERSION_FIELDS = [
+  'body',
+  'entryDate',
+  'entryTime',
+  'utcOffsetMinutes',
+  'moodId',
+  'moodScore',
+] as const;
+
+/** Returns null unless `copyId` is a live conflict copy. */
+export async function findConflict(executor: Executor, copyId: string): Promise<Conflict | null> {
+  const copy = await findEntry(executor, copyId);
+  if (!copy?.conflictSourceId || copy.deletedAt !== null) return null;
+  const original = await findEntry(executor, copy.conflictSourceId);
+  return { copy, original: original?.deletedAt === null ? original : null };
+}
+
+function applyChoice({ copy, original }: Conflict, choice: ConflictChoice, now: number): Entry[] {
+  const deletedCopy = { ...copy, deletedAt: now };
+  if (choice === 'original') return [deletedCopy];
+  if (choice === 'both' || !original) return [{ ...copy, conflictSourceId: null }];
+  return [
+    {
+      ...original,
+      ...pick(copy, VERSION_FIELDS),
+      threadIds: union(original.threadIds, copy.threadIds),
+      photos: unionBy(original.photos, copy.photos, ({ id }) => id),
+    },
+    { ...deletedCopy, ...pick(original, VERSION_FIELDS) },
+  ];
+}
+
+/** Keeps the chosen versions. The text of the other moves to Recently deleted. */
+export function resolveConflict(
+  context: AppContext,
+  { copyId, choice }: { copyId: string; choice: ConflictChoice },
+): Promise<void> {
+  return writeJournal(context, async (executor) => {
+    const conflict = await findConflict(executor, copyId);
+    if (!conflict) return;
+    const now = context.clock.getTime();
+    await saveEntries(
+      executor,
+      applyChoice(conflict, choice, now).map((entry) => ({
+        ...entry,
+        updatedAt: getNextUpdatedAt(entry.updatedAt, now),
+      })),
+    );
+  });
+}

@@ -1,0 +1,80 @@
+import { and, desc, eq, exists, isNotNull, not, notExists, sql } from 'drizzle-orm';
+
+import type { Executor } from './database';
+import { photos } from './schema/journal-schema';
+import { syncFiles } from './schema/sync-schema';
+import { isOneOf } from './sql-expressions';
+import { isFileAmong, needsDownload, upsertFiles } from './sync-file-repository';
+
+const isPhotoFile = eq(syncFiles.type, 'photo');
+const isFileOfPhoto = and(isPhotoFile, eq(syncFiles.id, photos.id));
+
+/** A condition on sync_files. */
+export const isReferencedPhoto = exists(sql`(select 1 from ${photos} where ${isFileOfPhoto})`);
+/** A condition on photos. */
+export const needsUpload = notExists(
+  sql`(select 1 from ${syncFiles} where ${and(isFileOfPhoto, isNotNull(syncFiles.remoteRevision))})`,
+);
+
+export function trackPhotos(executor: Executor, photoIds: readonly string[]): Promise<void> {
+  return upsertFiles(
+    executor,
+    photoIds.map((id) => ({ type: 'photo', id, wasReferenced: true, syncedRevision: null })),
+    ['wasReferenced', 'syncedRevision'],
+  );
+}
+
+export async function untrackPhoto(executor: Executor, photoId: string): Promise<void> {
+  await executor.delete(syncFiles).where(isFileAmong('photo', [photoId]));
+}
+
+export async function isPhotoReferenced(executor: Executor, photoId: string): Promise<boolean> {
+  return (await executor.$count(photos, eq(photos.id, photoId))) > 0;
+}
+
+export async function listPhotosToUpload(
+  executor: Executor,
+  entryIds: readonly string[] | null,
+  excludedIds: readonly string[],
+  limit: number,
+): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ id: photos.id })
+    .from(photos)
+    .where(
+      and(
+        entryIds ? isOneOf(photos.entryId, entryIds) : undefined,
+        needsUpload,
+        not(isOneOf(photos.id, excludedIds)),
+      ),
+    )
+    .limit(limit);
+  return rows.map(({ id }) => id);
+}
+
+/** Returns the newest photos first. */
+export async function listPhotosToDownload(executor: Executor, limit: number): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ id: photos.id })
+    .from(syncFiles)
+    .innerJoin(photos, isFileOfPhoto)
+    .where(needsDownload)
+    .orderBy(desc(photos.createdAt))
+    .limit(limit);
+  return rows.map(({ id }) => id);
+}
+
+export async function listObsoletePhotos(executor: Executor, limit: number) {
+  return executor
+    .select({ id: syncFiles.id, remoteRevision: syncFiles.remoteRevision })
+    .from(syncFiles)
+    .where(
+      and(
+        isPhotoFile,
+        eq(syncFiles.wasReferenced, true),
+        isNotNull(syncFiles.remoteRevision),
+        not(isReferencedPhoto),
+      ),
+    )
+    .limit(limit);
+}

@@ -1,0 +1,75 @@
+import { RECORD_FORMAT_VERSION } from '@weft/sync';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+
+import type { Executor } from './database';
+import { entries, photos } from './schema/journal-schema';
+import { syncFiles, syncQueue, syncState } from './schema/sync-schema';
+import { isLiveEntry } from './sql-expressions';
+import { needsDownload, resetSyncedRevisions } from './sync-file-repository';
+import { isReferencedPhoto, needsUpload } from './sync-photo-repository';
+
+type SyncState = typeof syncState.$inferSelect;
+
+export interface PendingCounts {
+  recordUploadCount: number;
+  photoUploadCount: number;
+  downloadCount: number;
+  corruptCount: number;
+  newerFormatCount: number;
+}
+
+/** Returns null when no account has been connected since installation or the last erasure. */
+export async function findSyncState(executor: Executor): Promise<SyncState | null> {
+  return (await executor.select().from(syncState))[0] ?? null;
+}
+
+export async function updateSyncState(
+  executor: Executor,
+  changes: Partial<SyncState>,
+): Promise<void> {
+  await executor.update(syncState).set(changes);
+}
+
+/** Resumes from the stored cursor for the previous account, and starts over for any other. */
+export async function connectAccount(
+  executor: Executor,
+  accountId: string,
+  deviceId: string,
+): Promise<void> {
+  if ((await findSyncState(executor))?.accountId === accountId) {
+    return updateSyncState(executor, { deviceId });
+  }
+  await resetSyncedRevisions(executor);
+  await executor.delete(syncState);
+  await executor
+    .insert(syncState)
+    .values({ accountId, deviceId, acceptsErasures: true, formatVersion: RECORD_FORMAT_VERSION });
+}
+
+export async function countPendingChanges(executor: Executor): Promise<PendingCounts> {
+  const isJournalFile = or(inArray(syncFiles.type, ['entry', 'thread']), isReferencedPhoto);
+  return {
+    recordUploadCount: await executor.$count(syncQueue),
+    photoUploadCount: await executor.$count(photos, needsUpload),
+    downloadCount: await executor.$count(syncFiles, and(needsDownload, isJournalFile)),
+    corruptCount: await executor.$count(syncFiles, eq(syncFiles.problem, 'corrupt')),
+    newerFormatCount: await executor.$count(syncFiles, eq(syncFiles.problem, 'newerFormat')),
+  };
+}
+
+/** Counts the live entries of which cloud storage lacks the current version or a photo. */
+export async function countUnsyncedEntries(executor: Executor): Promise<number> {
+  return executor.$count(
+    entries,
+    and(
+      isLiveEntry,
+      or(
+        sql`exists (select 1 from sync_queue where record_type = 'entry' and record_id = entries.id)`,
+        sql`not exists (
+          select 1 from sync_files
+          where type = 'entry' and id = entries.id and remote_revision is not null and problem is null)`,
+        sql`exists (select 1 from photos where entry_id = entries.id and ${needsUpload})`,
+      ),
+    ),
+  );
+}

@@ -1,0 +1,56 @@
+import type { SyncTransaction } from '@weft/sync';
+
+import type { Executor } from './database';
+import { findEntries, upsertEntries } from './entry-repository';
+import * as files from './sync-file-repository';
+import * as photos from './sync-photo-repository';
+import * as queue from './sync-queue-repository';
+import * as records from './sync-record-repository';
+import { findSyncState, updateSyncState } from './sync-state-repository';
+
+/**
+ * Binds the engine's operations to `executor`. Rejects unless `deviceId` is that of the current
+ * connection, so that a run writes nothing after a disconnection or an erasure.
+ */
+export async function openSyncTransaction(
+  executor: Executor,
+  deviceId: string,
+): Promise<SyncTransaction> {
+  const state = await findSyncState(executor);
+  if (state?.deviceId !== deviceId) throw new Error(`deviceId ${deviceId} is no longer connected`);
+
+  const bindExecutor =
+    <Parameters extends unknown[], Result>(
+      operation: (executor: Executor, ...parameters: Parameters) => Result,
+    ) =>
+    (...parameters: Parameters) =>
+      operation(executor, ...parameters);
+
+  return {
+    getListingState: async () => state,
+    updateSyncState: bindExecutor(updateSyncState),
+    findEntries: bindExecutor(findEntries),
+    upsertEntries: bindExecutor(upsertEntries),
+    saveListedFiles: bindExecutor(files.saveListedFiles),
+    clearRemoteRevisions: bindExecutor(files.clearRemoteRevisions),
+    queueMissingRecords: bindExecutor(files.queueMissingRecords),
+    resetUnreadableFiles: bindExecutor(files.resetUnreadableFiles),
+    listChangedFileIds: bindExecutor(files.listChangedFileIds),
+    markFilesSynced: bindExecutor(files.markFilesSynced),
+    findTrackedFiles: bindExecutor(files.findTrackedFiles),
+    saveTrackedFiles: bindExecutor(files.saveTrackedFiles),
+    markForSync: bindExecutor(queue.markForSync),
+    listQueuedRecords: bindExecutor(queue.listQueuedRecords),
+    dequeueUnchangedRecords: bindExecutor(queue.dequeueUnchangedRecords),
+    dequeueRecords: bindExecutor(queue.dequeueRecords),
+    resolveEntryTags: bindExecutor(records.resolveEntryTags),
+    listThreadRecords: bindExecutor(records.listThreadRecords),
+    storeIncomingThreads: bindExecutor(records.storeIncomingThreads),
+    trackPhotos: bindExecutor(photos.trackPhotos),
+    untrackPhoto: bindExecutor(photos.untrackPhoto),
+    listPhotosToUpload: bindExecutor(photos.listPhotosToUpload),
+    listPhotosToDownload: bindExecutor(photos.listPhotosToDownload),
+    listObsoletePhotos: bindExecutor(photos.listObsoletePhotos),
+    isPhotoReferenced: bindExecutor(photos.isPhotoReferenced),
+  };
+}

@@ -1,0 +1,53 @@
+import type { Entry } from '@weft/domain';
+import { isEqual } from 'es-toolkit';
+
+import { areEntriesEqual, createEntryBase, hashEntry } from './entry-merge';
+import {
+  type ParsedRecord,
+  parseEntry,
+  parseThread,
+  type RecordType,
+  serializeEntry,
+  serializeThread,
+  type ThreadRecord,
+  type VersionVector,
+} from './record-format';
+import type { Fingerprint } from './record-history';
+import type { SyncTransaction } from './sync-storage';
+import { hashThread } from './thread-merge';
+
+/** The operations that differ between the record types. */
+export interface RecordCodec<Value extends { id: string }> {
+  type: RecordType;
+  parse(bytes: Uint8Array, expectedId: string): ParsedRecord<Value>;
+  serialize(value: Value, versionVector: VersionVector): Uint8Array;
+  createFingerprint(value: Value): Fingerprint;
+  areEqual(first: Value, second: Value): boolean;
+  getModifiedAt(value: Value): number;
+  findRecords(transaction: SyncTransaction, ids: readonly string[]): Promise<Value[]>;
+}
+
+export const entryCodec: RecordCodec<Entry> = {
+  type: 'entry',
+  parse: parseEntry,
+  serialize: serializeEntry,
+  createFingerprint(entry) {
+    const base = createEntryBase(entry);
+    return { hash: hashEntry(entry, base), base };
+  },
+  areEqual: areEntriesEqual,
+  getModifiedAt: ({ entryDate, entryTime }) =>
+    Math.max(0, Date.parse(`${entryDate}T${entryTime}:00Z`)),
+  findRecords: (transaction, ids) => transaction.findEntries(ids),
+};
+
+export const threadCodec: RecordCodec<ThreadRecord> = {
+  type: 'thread',
+  parse: parseThread,
+  serialize: serializeThread,
+  createFingerprint: (thread) => ({ hash: hashThread(thread), base: null }),
+  areEqual: isEqual,
+  getModifiedAt: ({ createdAt }) => Math.max(0, createdAt),
+  findRecords: async (transaction, ids) =>
+    (await transaction.listThreadRecords()).filter(({ id }) => ids.includes(id)),
+};

@@ -1,0 +1,84 @@
+import { isEqual } from 'es-toolkit';
+
+import type { EntryBase } from './entry-merge';
+import type { VersionVector } from './record-format';
+
+/** Identifies the content of a version without holding it. */
+export interface Fingerprint {
+  hash: string;
+  /** Null for a thread. */
+  base: EntryBase | null;
+}
+
+export interface KnownVersion extends Fingerprint {
+  versionVector: VersionVector;
+}
+
+export interface RecordHistory {
+  /** Covers every version that the local record includes. */
+  versionVector: VersionVector;
+  /** The version that cloud storage was last known to have. */
+  synced: KnownVersion | null;
+  /** Uploads since then, oldest first. One may have been stored although its response was lost. */
+  attempts: KnownVersion[];
+}
+
+export const EMPTY_HISTORY: RecordHistory = { versionVector: {}, synced: null, attempts: [] };
+
+function includesVector(descendant: VersionVector, ancestor: VersionVector): boolean {
+  return Object.entries(ancestor).every(
+    ([deviceId, sequence]) => (descendant[deviceId] ?? 0) >= sequence,
+  );
+}
+
+function listVersions({ synced, attempts }: RecordHistory): KnownVersion[] {
+  return synced ? [synced, ...attempts] : attempts;
+}
+
+/** True for this device's own upload, and for an old version that has reappeared in the store. */
+export function includesVersion(history: RecordHistory, remote: KnownVersion): boolean {
+  const isEditedExternally =
+    Object.keys(remote.versionVector).length === 0 ||
+    listVersions(history).some(
+      ({ hash, versionVector }) =>
+        hash !== remote.hash && isEqual(versionVector, remote.versionVector),
+    );
+  return !isEditedExternally && includesVector(history.versionVector, remote.versionVector);
+}
+
+/** Returns the latest version in `history` that `remote` descends from. */
+export function findCommonVersion(
+  history: RecordHistory,
+  remote: KnownVersion,
+): KnownVersion | undefined {
+  return listVersions(history).findLast(({ versionVector }) =>
+    includesVector(remote.versionVector, versionVector),
+  );
+}
+
+/** Returns the history after `synced` was uploaded or merged into the local record. */
+export function recordSyncedVersion(history: RecordHistory, synced: KnownVersion): RecordHistory {
+  const versionVector = { ...history.versionVector };
+  for (const [deviceId, sequence] of Object.entries(synced.versionVector)) {
+    versionVector[deviceId] = Math.max(sequence, versionVector[deviceId] ?? 0);
+  }
+  return { versionVector, synced, attempts: [] };
+}
+
+/** Assigns a version vector to an upload. Unchanged content keeps its vector. */
+export function recordUploadAttempt(
+  history: RecordHistory,
+  fingerprint: Fingerprint,
+  deviceId: string,
+): { history: RecordHistory; version: KnownVersion } {
+  const latestVersion = listVersions(history).at(-1);
+  if (latestVersion?.hash === fingerprint.hash) return { history, version: latestVersion };
+
+  const sequence = (history.versionVector[deviceId] ?? 0) + 1;
+  const versionVector = { ...history.versionVector, [deviceId]: sequence };
+  const version = { ...fingerprint, versionVector };
+  return {
+    history: { ...history, versionVector, attempts: [...history.attempts, version] },
+    version,
+  };
+}

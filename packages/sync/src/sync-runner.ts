@@ -1,0 +1,57 @@
+import { CloudError } from '@weft/domain';
+
+import { selectOutgoingBatch } from './outgoing-batches';
+import { downloadPhotos, PHOTO_BATCH_SIZE } from './photo-transfer';
+import { downloadRecords } from './record-download';
+import { MAX_CONFLICT_COUNT } from './record-upload';
+import { updateListing } from './remote-listing';
+import type { SyncOptions, SyncRun } from './sync-storage';
+
+/** 'cloudErased' means that the run stopped at an erasure marker, which needs the user's decision. */
+type SyncOutcome = 'completed' | 'cloudErased';
+
+const selectBatch = (run: SyncRun) =>
+  run.runTransaction((transaction) => selectOutgoingBatch(run, transaction));
+
+/** Returns false when no photo is left to download. */
+async function downloadPhotoBatch(run: SyncRun): Promise<boolean> {
+  const photoIds = await run.runTransaction((transaction) =>
+    transaction.listPhotosToDownload(PHOTO_BATCH_SIZE),
+  );
+  await downloadPhotos(run, photoIds);
+  run.onProgress();
+  return photoIds.length > 0;
+}
+
+async function exchangeChanges(run: SyncRun): Promise<SyncOutcome> {
+  for (;;) {
+    if ((await updateListing(run)).isErased) return 'cloudErased';
+    run.onProgress();
+    // A write directly follows a listing, so that it cannot miss an erasure or a photo's new owner.
+    if ((await downloadRecords(run)) === 0) {
+      const sendBatch = await selectBatch(run);
+      await sendBatch?.();
+    }
+    // Local changes take priority over photo downloads, which can last for hours.
+    while (!(await selectBatch(run))) {
+      if (!(await downloadPhotoBatch(run))) return 'completed';
+    }
+  }
+}
+
+/**
+ * Exchanges changes with cloud storage until none is left. Every batch is committed separately, so
+ * the next call resumes after a rejection or a crash. Calls on one database must not overlap.
+ */
+export async function runSync(options: SyncOptions): Promise<SyncOutcome> {
+  const run: SyncRun = { ...options, skippedIds: [], conflictCounts: new Map() };
+  const outcome = await exchangeChanges(run).catch(async (error: unknown) => {
+    const isQuotaExceeded = error instanceof CloudError && error.code === 'quotaExceeded';
+    for (let hasMore = isQuotaExceeded; hasMore; ) hasMore = await downloadPhotoBatch(run);
+    throw error;
+  });
+  if (outcome === 'completed' && [...run.conflictCounts.values()].includes(MAX_CONFLICT_COUNT)) {
+    throw new CloudError('serverError', `An upload had ${MAX_CONFLICT_COUNT} revision conflicts`);
+  }
+  return outcome;
+}

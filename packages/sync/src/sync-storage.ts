@@ -1,0 +1,112 @@
+import type { Clock, CloudStore, Entry, FileStore } from '@weft/domain';
+
+import type { FileType, RecordProblem, RecordType, ThreadRecord } from './record-format';
+import type { RecordHistory } from './record-history';
+
+/** Differs from every real revision, so a file that has it counts as changed. */
+export const UNKNOWN_REVISION = '';
+
+export interface ListingState {
+  cursor: string | null;
+  /** True when the user has agreed to upload despite the erasure markers of the next listing. */
+  acceptsErasures: boolean;
+  /** The RECORD_FORMAT_VERSION with which files were found to have a problem. */
+  formatVersion: number;
+}
+
+export interface ListedFile {
+  type: FileType;
+  id: string;
+  /** Null when cloud storage does not have the file. */
+  remoteRevision: string | null;
+  modifiedAt: number;
+}
+
+export interface TrackedFile extends Omit<ListedFile, 'modifiedAt'> {
+  /** The revision that this device last uploaded or processed. */
+  syncedRevision: string | null;
+  problem: RecordProblem | null;
+  history: RecordHistory | null;
+}
+
+export interface QueuedRecord {
+  id: string;
+  changeCount: number;
+}
+
+export type UploadGroup = 'threads' | 'conflictCopies' | 'entries';
+type Ids = readonly string[];
+
+/** The database operations of the engine. */
+export interface SyncTransaction {
+  getListingState(): Promise<ListingState>;
+  updateSyncState(changes: Partial<ListingState>): Promise<void>;
+
+  saveListedFiles(files: readonly ListedFile[]): Promise<void>;
+  clearRemoteRevisions(types: readonly FileType[]): Promise<void>;
+  /** Queues the records whose files have disappeared from cloud storage. */
+  queueMissingRecords(): Promise<void>;
+  /** Makes the files with a problem count as changed. */
+  resetUnreadableFiles(): Promise<void>;
+  /** Returns the remote files whose revision this device has not processed, newest first. */
+  listChangedFileIds(type: FileType, limit: number): Promise<string[]>;
+  markFilesSynced(type: FileType, ids: Ids): Promise<void>;
+  findTrackedFiles(type: FileType, ids: Ids): Promise<TrackedFile[]>;
+  saveTrackedFiles(files: readonly TrackedFile[]): Promise<void>;
+
+  markForSync(type: RecordType, ids: Ids): Promise<void>;
+  /** Omits the records whose remote file has a problem. */
+  listQueuedRecords(group: UploadGroup, excludedIds: Ids, limit: number): Promise<QueuedRecord[]>;
+  /** A record that has changed since `listQueuedRecords` stays queued. */
+  dequeueUnchangedRecords(type: RecordType, records: readonly QueuedRecord[]): Promise<void>;
+  dequeueRecords(type: RecordType, ids: Ids): Promise<void>;
+
+  findEntries(ids: Ids): Promise<Entry[]>;
+  upsertEntries(entries: readonly Entry[]): Promise<void>;
+  resolveEntryTags(entries: readonly Entry[]): Promise<Entry[]>;
+  listThreadRecords(): Promise<ThreadRecord[]>;
+  storeIncomingThreads(threads: readonly ThreadRecord[]): Promise<unknown>;
+
+  /** Records that an entry has referred to the photos, and that their local files are unchecked. */
+  trackPhotos(ids: Ids): Promise<void>;
+  untrackPhoto(id: string): Promise<void>;
+  /** Returns the photos that cloud storage lacks, of `entryIds` or, when null, of all entries. */
+  listPhotosToUpload(entryIds: Ids | null, excludedIds: Ids, limit: number): Promise<string[]>;
+  listPhotosToDownload(limit: number): Promise<string[]>;
+  /** Returns the tracked remote photos that no entry refers to. */
+  listObsoletePhotos(limit: number): Promise<Pick<ListedFile, 'id' | 'remoteRevision'>[]>;
+  isPhotoReferenced(id: string): Promise<boolean>;
+}
+
+export interface SyncOptions {
+  /** This device's key in version vectors. */
+  deviceId: string;
+  clock: Clock;
+  cloudStore: CloudStore;
+  fileStore: FileStore;
+  /** Runs `operation` atomically. Rejecting is how the caller cancels a run. */
+  runTransaction<Result>(
+    operation: (transaction: SyncTransaction) => Promise<Result>,
+  ): Promise<Result>;
+  /** Called after each listing and each batch. */
+  onProgress(): void;
+  /** Called after each batch of downloads. */
+  onJournalChanged(): void;
+}
+
+export interface SyncRun extends SyncOptions {
+  /** The records and photos that this run has stopped trying to upload. */
+  skippedIds: string[];
+  /** The number of uploads per record id that failed with a revision conflict. */
+  conflictCounts: Map<string, number>;
+}
+
+/** Returns the state of a file that is at `revision` both here and in cloud storage. */
+export function createSyncedFile(
+  type: FileType,
+  id: string,
+  revision: string | null,
+  history: RecordHistory | null = null,
+): TrackedFile {
+  return { type, id, remoteRevision: revision, syncedRevision: revision, problem: null, history };
+}
