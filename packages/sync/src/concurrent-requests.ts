@@ -6,7 +6,7 @@ export async function requestConcurrently<Item, Result>(
   items: readonly Item[],
   concurrency: number,
   request: (item: Item) => Promise<Result>,
-  saveResults: (results: Result[]) => Promise<void>,
+  saveResults?: (results: Result[]) => Promise<void>,
 ): Promise<void> {
   const remainingItems = items.values();
   const results: Result[] = [];
@@ -24,6 +24,6 @@ export async function requestConcurrently<Item, Result>(
       runWorker().catch((error: unknown) => errors.push(error)),
     ),
   );
-  if (results.length > 0) await saveResults(results);
+  if (results.length > 0) await saveResults?.(results);
   if (errors.length > 0) throw errors[0];
 }

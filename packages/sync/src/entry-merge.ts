@@ -68,14 +68,21 @@ export function hashEntry(entry: Entry, base = createEntryBase(entry)): string {
   ]);
 }
 
+/** A copy that preserves `photos` has another id than a copy of the body alone. */
+function createCopyWithPhotos(loser: Entry, photos: Photo[]): Entry {
+  const copy = { ...createConflictCopy(loser), photos, deletedAt: loser.deletedAt };
+  return photos.length > 0 ? { ...copy, id: deriveId(copy.id, ...getPhotoIds(copy)) } : copy;
+}
+
 /** Several devices can derive the same conflict copy. Its unedited version is their common base. */
 function findConflictCopyBase(versions: readonly Entry[]): EntryBase | null {
   const original = versions.find(
     (version) =>
       version.conflictSourceId !== null &&
-      createConflictCopy({ ...version, id: version.conflictSourceId }).id === version.id,
+      createCopyWithPhotos({ ...version, id: version.conflictSourceId }, version.photos).id ===
+        version.id,
   );
-  return original ? createEntryBase({ ...original, threadIds: [], photos: [] }) : null;
+  return original ? createEntryBase({ ...original, threadIds: [] }) : null;
 }
 
 function mergePhotos(winner: Entry, loser: Entry, basePhotoIds: readonly string[]): Photo[] {
@@ -108,7 +115,7 @@ function preserveLosingContent(entry: Entry, loser: Entry, base: EntryBase | nul
   const photos = loser.photos.filter(({ id }) => !knownPhotoIds.includes(id));
   const isBodyLost = loser.body !== entry.body && hashFields(loser, 'bodyHash') !== base?.bodyHash;
   return hasEntryContent({ body: isBodyLost ? loser.body : '', photos })
-    ? { ...createConflictCopy(loser), photos, deletedAt: loser.deletedAt }
+    ? createCopyWithPhotos(loser, photos)
     : null;
 }
 

@@ -3,7 +3,13 @@ export { areEntriesEqual, mergeEntries } from './entry-merge';
 export * from './record-format';
 export type { RecordHistory } from './record-history';
 export { runSync } from './sync-runner';
-export type { ListedFile, QueuedRecord, SyncTransaction, TrackedFile, UploadGroup } from './sync-storage';
+export type {
+  ListedFile,
+  QueuedBatch,
+  QueuedRecord,
+  SyncTransaction,
+  TrackedFile,
+} from './sync-storage';
 export { UNKNOWN_REVISION } from './sync-storage';
 export { mergeDuplicateThreads, mergeThreads, resolveThreadIds } from './thread-merge';
 export { supersedeDeletion } from './version-order';

@@ -22,14 +22,11 @@ export async function selectOutgoingBatch(
     return photoIds.length > 0 ? () => uploadPhotos(run, photoIds) : null;
   }
 
-  const threads = await transaction.listQueuedRecords('threads', skippedIds, RECORD_BATCH_SIZE);
-  if (threads.length > 0) return () => uploadRecords(run, threadCodec, threads);
-
-  for (const group of ['conflictCopies', 'entries'] as const) {
-    const entries = await transaction.listQueuedRecords(group, skippedIds, RECORD_BATCH_SIZE);
-    if (entries.length === 0) continue;
-    const photoUpload = await selectPhotoUpload(entries.map(({ id }) => id));
-    return photoUpload ?? (() => uploadRecords(run, entryCodec, entries));
+  const { type, records } = await transaction.findQueuedBatch(skippedIds, RECORD_BATCH_SIZE);
+  if (type === 'thread') return () => uploadRecords(run, threadCodec, records);
+  if (type === 'entry') {
+    const photoUpload = await selectPhotoUpload(records.map(({ id }) => id));
+    return photoUpload ?? (() => uploadRecords(run, entryCodec, records));
   }
 
   const obsoletePhotos = await transaction.listObsoletePhotos(PHOTO_BATCH_SIZE);

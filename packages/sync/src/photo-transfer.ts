@@ -44,15 +44,11 @@ async function downloadPhoto(run: SyncRun, id: string): Promise<void> {
     if (file) await run.fileStore.writeBytes(localPath, file.bytes);
     await transaction.saveTrackedFiles([createSyncedFile('photo', id, file?.revision ?? null)]);
   });
+  run.onPhotoDownloaded(id);
 }
 
 export function downloadPhotos(run: SyncRun, photoIds: readonly string[]): Promise<void> {
-  return requestConcurrently(
-    photoIds,
-    DOWNLOAD_CONCURRENCY,
-    (id) => downloadPhoto(run, id),
-    async () => run.onJournalChanged(),
-  );
+  return requestConcurrently(photoIds, DOWNLOAD_CONCURRENCY, (id) => downloadPhoto(run, id));
 }
 
 export async function deleteRemotePhotos(

@@ -1,7 +1,11 @@
 import { keyBy, partition } from 'es-toolkit';
 
 import { requestConcurrently } from './concurrent-requests';
-import { type IncomingRecord, storeIncomingEntries } from './incoming-entries';
+import {
+  type IncomingRecord,
+  storeDownloadedEntries,
+  storeDownloadedThreads,
+} from './incoming-records';
 import { entryCodec, type RecordCodec, threadCodec } from './record-codecs';
 import { getFilePath, type RecordProblem } from './record-format';
 import { EMPTY_HISTORY, type KnownVersion, recordSyncedVersion } from './record-history';
@@ -40,7 +44,10 @@ async function updateQueue<Value extends { id: string }>(
   remoteValues: readonly Value[],
 ): Promise<void> {
   const getIds = (values: readonly Value[]) => values.map(({ id }) => id);
-  const localValues = keyBy(await codec.findRecords(transaction, getIds(remoteValues)), ({ id }) => id);
+  const localValues = keyBy(
+    await codec.findRecords(transaction, getIds(remoteValues)),
+    ({ id }) => id,
+  );
   const [unchangedValues, changedValues] = partition(remoteValues, (remote) =>
     codec.areEqual(localValues[remote.id] ?? remote, remote),
   );
@@ -52,7 +59,7 @@ async function saveDownloads<Value extends { id: string }>(
   run: SyncRun,
   codec: RecordCodec<Value>,
   downloads: readonly Download<Value>[],
-  storeRecords: (transaction: SyncTransaction, records: IncomingRecord<Value>[]) => Promise<unknown>,
+  storeRecords: (transaction: SyncTransaction, records: IncomingRecord<Value>[]) => Promise<void>,
 ): Promise<void> {
   await run.runTransaction(async (transaction) => {
     const ids = downloads.map(({ id }) => id);
@@ -62,7 +69,11 @@ async function saveDownloads<Value extends { id: string }>(
       record ? { ...record, history: getHistory(id) } : [],
     );
     await storeRecords(transaction, records);
-    await updateQueue(transaction, codec, records.map(({ value }) => value));
+    await updateQueue(
+      transaction,
+      codec,
+      records.map(({ value }) => value),
+    );
     await transaction.saveTrackedFiles(
       downloads.map(({ id, revision, problem = null, record }) => ({
         type: codec.type,
@@ -76,7 +87,8 @@ async function saveDownloads<Value extends { id: string }>(
           : getHistory(id),
       })),
     );
-    if (downloads.some(({ revision }) => revision === null)) await transaction.queueMissingRecords();
+    if (downloads.some(({ revision }) => revision === null))
+      await transaction.queueMissingRecords();
   });
   run.onJournalChanged();
   run.onProgress();
@@ -93,9 +105,7 @@ async function downloadThreads(run: SyncRun): Promise<number> {
     (id) => downloadRecord(run, threadCodec, id),
     async (downloads) => {
       if (downloads.length < ids.length) return;
-      await saveDownloads(run, threadCodec, downloads, (transaction, records) =>
-        transaction.storeIncomingThreads(records.map(({ value }) => value)),
-      );
+      await saveDownloads(run, threadCodec, downloads, storeDownloadedThreads);
     },
   );
   return ids.length;
@@ -113,7 +123,7 @@ export async function downloadRecords(run: SyncRun): Promise<number> {
       ids,
       DOWNLOAD_CONCURRENCY,
       (id) => downloadRecord(run, entryCodec, id),
-      (downloads) => saveDownloads(run, entryCodec, downloads, storeIncomingEntries),
+      (downloads) => saveDownloads(run, entryCodec, downloads, storeDownloadedEntries),
     );
     downloadCount += ids.length;
   }

@@ -20,8 +20,12 @@ const threadRecordSchema = threadSchema.extend({
 });
 export type ThreadRecord = z.infer<typeof threadRecordSchema>;
 
+/** Later timestamps have no four-digit year, and the largest could not be incremented. */
+const boundedTimestampSchema = z.number().max(Date.UTC(9999, 11, 31));
 const envelopeSchema = z.object({
   formatVersion: z.literal(RECORD_FORMAT_VERSION),
+  createdAt: boundedTimestampSchema,
+  updatedAt: boundedTimestampSchema,
   versionVector: z.record(idSchema, z.int().positive()).default({}),
 });
 const newerEnvelopeSchema = z.object({ formatVersion: z.number().gt(RECORD_FORMAT_VERSION) });

@@ -50,7 +50,11 @@ async function prepareUploads<Value extends { id: string }>(
     const fingerprint = codec.createFingerprint(value);
     if (file.syncedRevision !== null && file.history?.synced?.hash === fingerprint.hash) continue;
 
-    const { history, version } = recordUploadAttempt(file.history ?? EMPTY_HISTORY, fingerprint, deviceId);
+    const { history, version } = recordUploadAttempt(
+      file.history ?? EMPTY_HISTORY,
+      fingerprint,
+      deviceId,
+    );
     attemptedFiles.push({ ...file, history });
     uploads.push({
       ...record,
@@ -64,7 +68,10 @@ async function prepareUploads<Value extends { id: string }>(
     });
   }
   await transaction.saveTrackedFiles(attemptedFiles);
-  await transaction.dequeueUnchangedRecords(codec.type, differenceBy(records, uploads, ({ id }) => id));
+  await transaction.dequeueUnchangedRecords(
+    codec.type,
+    differenceBy(records, uploads, ({ id }) => id),
+  );
   return uploads;
 }
 
@@ -105,7 +112,9 @@ export async function uploadRecords<Value extends { id: string }>(
   const uploads: PreparedUpload[] = [];
   for (const batch of chunk(records, PREPARATION_BATCH_SIZE)) {
     uploads.push(
-      ...(await run.runTransaction((transaction) => prepareUploads(run, transaction, codec, batch))),
+      ...(await run.runTransaction((transaction) =>
+        prepareUploads(run, transaction, codec, batch),
+      )),
     );
   }
   if (uploads.length === 0) return;

@@ -25,23 +25,28 @@ async function finishListing(transaction: SyncTransaction): Promise<{ isErased: 
   const erasureIds = await transaction.listChangedFileIds('erasure', Number.MAX_SAFE_INTEGER);
   if (erasureIds.length > 0 && !acceptsErasures) return { isErased: true };
 
-  await transaction.markFilesSynced('erasure', erasureIds);
   await transaction.queueMissingRecords();
-  if (formatVersion !== RECORD_FORMAT_VERSION) await transaction.resetUnreadableFiles();
-  await transaction.updateSyncState({
-    acceptsErasures: false,
-    formatVersion: RECORD_FORMAT_VERSION,
-  });
+  if (acceptsErasures) {
+    await transaction.markFilesSynced('erasure', erasureIds);
+    await transaction.updateSyncState({ acceptsErasures: false });
+  }
+  if (formatVersion !== RECORD_FORMAT_VERSION) {
+    await transaction.resetUnreadableFiles();
+    await transaction.updateSyncState({ formatVersion: RECORD_FORMAT_VERSION });
+  }
   return { isErased: false };
 }
 
 /** Stores the current remote revisions. `isErased` reports a marker that the user has not accepted. */
 export async function updateListing(run: SyncRun): Promise<{ isErased: boolean }> {
   let { cursor } = await run.runTransaction((transaction) => transaction.getListingState());
-  for (let hasMore = true; hasMore; ) {
+  for (;;) {
     const page = await run.cloudStore.list(cursor);
-    await run.runTransaction((transaction) => savePage(transaction, page));
-    ({ cursor, hasMore } = page);
+    const result = await run.runTransaction(async (transaction) => {
+      await savePage(transaction, page);
+      return page.hasMore ? null : finishListing(transaction);
+    });
+    if (result) return result;
+    cursor = page.cursor;
   }
-  return run.runTransaction(finishListing);
 }

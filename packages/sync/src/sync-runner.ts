@@ -27,14 +27,17 @@ async function exchangeChanges(run: SyncRun): Promise<SyncOutcome> {
   for (;;) {
     if ((await updateListing(run)).isErased) return 'cloudErased';
     run.onProgress();
+    const downloadCount = await downloadRecords(run);
+    let sendBatch = await selectBatch(run);
     // A write directly follows a listing, so that it cannot miss an erasure or a photo's new owner.
-    if ((await downloadRecords(run)) === 0) {
-      const sendBatch = await selectBatch(run);
-      await sendBatch?.();
+    if (sendBatch && downloadCount === 0) {
+      await sendBatch();
+      sendBatch = await selectBatch(run);
     }
     // Local changes take priority over photo downloads, which can last for hours.
-    while (!(await selectBatch(run))) {
+    while (!sendBatch) {
       if (!(await downloadPhotoBatch(run))) return 'completed';
+      sendBatch = await selectBatch(run);
     }
   }
 }
@@ -47,7 +50,7 @@ export async function runSync(options: SyncOptions): Promise<SyncOutcome> {
   const run: SyncRun = { ...options, skippedIds: [], conflictCounts: new Map() };
   const outcome = await exchangeChanges(run).catch(async (error: unknown) => {
     const isQuotaExceeded = error instanceof CloudError && error.code === 'quotaExceeded';
-    for (let hasMore = isQuotaExceeded; hasMore; ) hasMore = await downloadPhotoBatch(run);
+    for (let hasMore = isQuotaExceeded; hasMore;) hasMore = await downloadPhotoBatch(run);
     throw error;
   });
   if (outcome === 'completed' && [...run.conflictCounts.values()].includes(MAX_CONFLICT_COUNT)) {

@@ -34,7 +34,12 @@ export interface QueuedRecord {
   changeCount: number;
 }
 
-export type UploadGroup = 'threads' | 'conflictCopies' | 'entries';
+export interface QueuedBatch {
+  /** Undefined when `records` is empty. */
+  type: RecordType | undefined;
+  records: QueuedRecord[];
+}
+
 type Ids = readonly string[];
 
 /** The database operations of the engine. */
@@ -55,9 +60,12 @@ export interface SyncTransaction {
   saveTrackedFiles(files: readonly TrackedFile[]): Promise<void>;
 
   markForSync(type: RecordType, ids: Ids): Promise<void>;
-  /** Omits the records whose remote file has a problem. */
-  listQueuedRecords(group: UploadGroup, excludedIds: Ids, limit: number): Promise<QueuedRecord[]>;
-  /** A record that has changed since `listQueuedRecords` stays queued. */
+  /**
+   * Returns queued threads, or else conflict copies, or else other entries. Omits the records whose
+   * remote file has a problem.
+   */
+  findQueuedBatch(excludedIds: Ids, limit: number): Promise<QueuedBatch>;
+  /** A record that has changed since `findQueuedBatch` stays queued. */
   dequeueUnchangedRecords(type: RecordType, records: readonly QueuedRecord[]): Promise<void>;
   dequeueRecords(type: RecordType, ids: Ids): Promise<void>;
 
@@ -90,8 +98,9 @@ export interface SyncOptions {
   ): Promise<Result>;
   /** Called after each listing and each batch. */
   onProgress(): void;
-  /** Called after each batch of downloads. */
+  /** Called after each batch of downloaded records. */
   onJournalChanged(): void;
+  onPhotoDownloaded(photoId: string): void;
 }
 
 export interface SyncRun extends SyncOptions {

@@ -18,13 +18,14 @@ interface SyncResult {
 }
 
 async function runEngine(context: AppContext, cloudStore: CloudStore, deviceId: string) {
-  const { clock, database, events, fileStore } = context;
+  const { clock, database, events, fileStore, queryClient } = context;
   const onProgress = throttle(
     () => void reportRejection(context, refreshSyncStatus(context)),
     STATUS_REFRESH_INTERVAL_MS,
+    { edges: ['trailing'] },
   );
   const onJournalChanged = throttle(() => {
-    invalidateJournalQueries(context);
+    void invalidateJournalQueries(context);
     events.emit('journalChanged');
   }, QUERY_REFRESH_INTERVAL_MS);
 
@@ -35,9 +36,14 @@ async function runEngine(context: AppContext, cloudStore: CloudStore, deviceId: 
       cloudStore,
       fileStore,
       runTransaction: (operation) =>
-        database.write(async (executor) => operation(await openSyncTransaction(executor, deviceId))),
+        database.write(async (executor) =>
+          operation(await openSyncTransaction(executor, deviceId)),
+        ),
       onProgress,
       onJournalChanged,
+      // An entry is shown before its photo has arrived.
+      onPhotoDownloaded: (photoId) =>
+        void queryClient.resetQueries({ queryKey: ['photo-uri', photoId] }),
     });
   } finally {
     onProgress.cancel();
@@ -81,7 +87,9 @@ export async function syncJournal(context: AppContext): Promise<SyncResult | nul
     }
     const outcome = await runEngine(context, cloud.store, state.deviceId);
     if (outcome === 'cloudErased') return { failure: outcome };
-    await database.write((executor) => updateSyncState(executor, { lastSyncedAt: clock.getTime() }));
+    await database.write((executor) =>
+      updateSyncState(executor, { lastSyncedAt: clock.getTime() }),
+    );
     return { failure: null };
   } catch (error) {
     return handleError(context, state.deviceId, error);

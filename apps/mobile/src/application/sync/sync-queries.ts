@@ -18,5 +18,5 @@ export function useUnsyncedEntryCount(): number {
   // Uploads do not invalidate journal queries, so the key changes with the sync status.
   const { pendingCount, lastSyncedAt, failure } = useSyncStatus();
   const queryKey = ['unsyncedEntryCount', pendingCount, lastSyncedAt, failure];
-  return useJournalQuery(queryKey, countUnsyncedEntries, { keepsPreviousData: true }).data ?? 0;
+  return useJournalQuery(queryKey, countUnsyncedEntries).data ?? 0;
 }

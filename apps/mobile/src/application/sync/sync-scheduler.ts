@@ -38,7 +38,10 @@ function createSyncScheduler(context: AppContext) {
     queuedRun = null;
     if (!useSyncStatus.getState().isConnected || isAwaitingRetryAfter) return;
     clearTimeout(retryTimer);
-    useSyncStatus.setState({ isRunning: true, peakPendingCount: 0 });
+    useSyncStatus.setState(({ pendingCount }) => ({
+      isRunning: true,
+      peakPendingCount: pendingCount,
+    }));
     const result = await syncJournal(context).catch((error: unknown) => {
       context.crashReporter.reportError(error);
       return { failure: 'unexpected', retryAfterMs: 0 } as const;

@@ -37,7 +37,9 @@ export async function connectSync(
   if (state && state.accountId !== accountId && !(await confirmAccountChange())) {
     return auth.signOut();
   }
-  await context.database.write((executor) => connectAccount(executor, accountId, context.createId()));
+  await context.database.write((executor) =>
+    connectAccount(executor, accountId, context.createId()),
+  );
   useSyncStatus.setState({ failure: null });
   await refreshSyncStatus(context);
   void requestSync(context);

@@ -1,23 +1,61 @@
+import { CloudError } from '@weft/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { eraseDeviceData } from '@/application/erase-device-data';
 import { useAction } from '@/application/query-hooks';
+import { useUnsyncedEntryCount } from '@/application/sync/sync-queries';
+import { useIsSyncConnected } from '@/application/sync/sync-status-store';
+import { deleteAllData, type ErasureScope } from '@/application/sync/sync-use-cases';
+import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
 import { NavigationHeader } from '@/shared/components/headers';
+import { ListGroup, ListRow } from '@/shared/components/list-group';
 import { Screen } from '@/shared/components/screen';
+import { CheckIndicator } from '@/shared/components/selection-indicators';
 import { Text } from '@/shared/components/text';
 import { TextField } from '@/shared/components/text-field';
 import { showToast } from '@/shared/components/toast';
+import { formatCount } from '@/shared/formatting/number-format';
 
 const CONFIRMATION_WORD = 'DELETE';
 
+const SCOPE_OPTIONS = [
+  {
+    value: 'device',
+    icon: 'phone',
+    title: 'This device',
+    subtitle: 'Signs you out of Dropbox. What has synced stays there.',
+  },
+  {
+    value: 'deviceAndCloud',
+    icon: 'cloud',
+    title: 'This device and cloud storage',
+    subtitle: 'Your other devices will ask before they upload or delete anything.',
+  },
+] as const;
+
+function UnsyncedEntriesWarning() {
+  const unsyncedCount = useUnsyncedEntryCount();
+  if (unsyncedCount === 0) return null;
+  return (
+    <Banner
+      tone="accent"
+      icon="warning"
+      title={`${formatCount(unsyncedCount, 'entry hasn’t', 'entries haven’t')} synced`}
+      message="Anything that’s only on this device will be gone for good."
+    />
+  );
+}
+
 export function DeleteDataScreen() {
+  const isConnected = useIsSyncConnected();
+  const [selectedScope, setSelectedScope] = useState<ErasureScope>('device');
   const [confirmation, setConfirmation] = useState('');
-  const erasure = useAction(eraseDeviceData, 'Not everything could be deleted. Please try again.');
+  const erasure = useAction(deleteAllData, 'Not everything could be deleted. Please try again.');
+  const scope = isConnected ? selectedScope : 'device';
 
   function eraseAndClose() {
-    erasure.mutate(undefined, {
+    erasure.mutate(scope, {
       onSuccess() {
         showToast('All data deleted');
         router.dismissTo('/');
@@ -41,9 +79,40 @@ export function DeleteDataScreen() {
     >
       <Text variant="heading">This can’t be undone</Text>
       <Text colour="textSecondary">
-        Every entry, draft, photo, thread and summary will be erased from this device. Your
-        subscription is kept.
+        Every entry, draft, photo, thread and summary will be erased from this device
+        {scope === 'deviceAndCloud' && ' and from your Dropbox'}. Your subscription is kept.
       </Text>
+      {isConnected && (
+        <ListGroup title="Delete from">
+          {SCOPE_OPTIONS.map(({ value, ...option }) => (
+            <ListRow
+              key={value}
+              {...option}
+              role="radio"
+              aria-checked={value === scope}
+              disabled={erasure.isPending}
+              trailing={<CheckIndicator isChecked={value === scope} />}
+              onPress={() => setSelectedScope(value)}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {scope === 'device' ? (
+        <UnsyncedEntriesWarning />
+      ) : (
+        <Text variant="caption" colour="textSecondary">
+          Dropbox keeps deleted files for a while. You can remove them for good under Deleted files
+          on dropbox.com.
+        </Text>
+      )}
+      {erasure.error instanceof CloudError && (
+        <Banner
+          tone="error"
+          icon="cloudOff"
+          title="Your Dropbox couldn’t be cleared"
+          message="Nothing was deleted from this device. Check Sync in Settings, then try again."
+        />
+      )}
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         autoCapitalize="characters"

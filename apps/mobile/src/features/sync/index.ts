@@ -1,2 +1,2 @@
-export const SyncSettingsRows = () => null;
-export const ConflictNotice = (_props: { entryId: string }) => null;
+export { ConflictNotice } from './conflict-notice';
+export { SyncSettingsRows } from './sync-settings-rows';

@@ -78,7 +78,10 @@ export async function clearRemoteRevisions(
   executor: Executor,
   types: readonly FileType[],
 ): Promise<void> {
-  await executor.update(syncFiles).set({ remoteRevision: null }).where(inArray(syncFiles.type, types));
+  await executor
+    .update(syncFiles)
+    .set({ remoteRevision: null })
+    .where(inArray(syncFiles.type, types));
 }
 
 export async function queueMissingRecords(executor: Executor): Promise<void> {

@@ -1,4 +1,4 @@
-import type { QueuedRecord, RecordType, UploadGroup } from '@weft/sync';
+import type { QueuedBatch, QueuedRecord, RecordType } from '@weft/sync';
 import { and, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
@@ -7,14 +7,10 @@ import { entryThreads, threads } from './schema/journal-schema';
 import { syncFiles, syncQueue } from './schema/sync-schema';
 import { insertInBatches, isOneOf } from './sql-expressions';
 
-const isConflictCopy = sql`exists (
-  select 1 from entries where id = ${syncQueue.recordId} and conflict_source_id is not null)`;
-
-const UPLOAD_GROUP_CONDITIONS = {
-  threads: eq(syncQueue.recordType, 'thread'),
-  conflictCopies: and(eq(syncQueue.recordType, 'entry'), isConflictCopy),
-  entries: eq(syncQueue.recordType, 'entry'),
-};
+const uploadPriority = sql<number>`case
+  when record_type = 'thread' then 0
+  when (select conflict_source_id from entries where entries.id = record_id) is not null then 1
+  else 2 end`.as('priority');
 
 const isQueuedAmong = (recordType: RecordType, recordIds: readonly string[]) =>
   and(eq(syncQueue.recordType, recordType), isOneOf(syncQueue.recordId, recordIds));
@@ -43,30 +39,38 @@ export async function markForSync(
     .from(entryThreads)
     .innerJoin(threads, eq(threads.id, entryThreads.threadId))
     .where(and(isOneOf(threads.id, recordIds), isNotNull(threads.deletedAt)));
-  await markForSync(executor, 'entry', tags.map(({ entryId }) => entryId));
+  await markForSync(
+    executor,
+    'entry',
+    tags.map(({ entryId }) => entryId),
+  );
 }
 
-export async function listQueuedRecords(
+export async function findQueuedBatch(
   executor: Executor,
-  group: UploadGroup,
   excludedIds: readonly string[],
   limit: number,
-): Promise<QueuedRecord[]> {
-  return executor
-    .select({ id: syncQueue.recordId, changeCount: syncQueue.changeCount })
+): Promise<QueuedBatch> {
+  const rows = await executor
+    .select({
+      type: syncQueue.recordType,
+      id: syncQueue.recordId,
+      changeCount: syncQueue.changeCount,
+      priority: uploadPriority,
+    })
     .from(syncQueue)
     .leftJoin(
       syncFiles,
       and(eq(syncFiles.type, syncQueue.recordType), eq(syncFiles.id, syncQueue.recordId)),
     )
-    .where(
-      and(
-        UPLOAD_GROUP_CONDITIONS[group],
-        isNull(syncFiles.problem),
-        not(isOneOf(syncQueue.recordId, excludedIds)),
-      ),
-    )
+    .where(and(isNull(syncFiles.problem), not(isOneOf(syncQueue.recordId, excludedIds))))
+    .orderBy(sql`${uploadPriority}`)
     .limit(limit);
+  const [first] = rows;
+  return {
+    type: first?.type,
+    records: rows.filter(({ priority }) => priority === first?.priority),
+  };
 }
 
 export async function dequeueRecords(
@@ -74,6 +78,7 @@ export async function dequeueRecords(
   recordType: RecordType,
   recordIds: readonly string[],
 ): Promise<void> {
+  if (recordIds.length === 0) return;
   await executor.delete(syncQueue).where(isQueuedAmong(recordType, recordIds));
 }
 
@@ -87,6 +92,8 @@ export async function dequeueUnchangedRecords(
     const recordIds = group.map(({ id }) => id);
     await executor
       .delete(syncQueue)
-      .where(and(isQueuedAmong(recordType, recordIds), eq(syncQueue.changeCount, Number(changeCount))));
+      .where(
+        and(isQueuedAmong(recordType, recordIds), eq(syncQueue.changeCount, Number(changeCount))),
+      );
   }
 }

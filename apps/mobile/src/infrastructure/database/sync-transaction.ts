@@ -40,7 +40,7 @@ export async function openSyncTransaction(
     findTrackedFiles: bindExecutor(files.findTrackedFiles),
     saveTrackedFiles: bindExecutor(files.saveTrackedFiles),
     markForSync: bindExecutor(queue.markForSync),
-    listQueuedRecords: bindExecutor(queue.listQueuedRecords),
+    findQueuedBatch: bindExecutor(queue.findQueuedBatch),
     dequeueUnchangedRecords: bindExecutor(queue.dequeueUnchangedRecords),
     dequeueRecords: bindExecutor(queue.dequeueRecords),
     resolveEntryTags: bindExecutor(records.resolveEntryTags),

@@ -100,11 +100,34 @@ CREATE TABLE `summaries` (
 	`content` text
 );
 --> statement-breakpoint
+CREATE TABLE `sync_files` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`remote_revision` text,
+	`synced_revision` text,
+	`modified_at` integer DEFAULT 0 NOT NULL,
+	`problem` text,
+	`was_referenced` integer DEFAULT false NOT NULL,
+	`history` text,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
+CREATE INDEX `sync_files_changed` ON `sync_files` (`type`,`modified_at`) WHERE remote_revision is not synced_revision;--> statement-breakpoint
+CREATE INDEX `sync_files_problem` ON `sync_files` (`problem`) WHERE problem is not null;--> statement-breakpoint
 CREATE TABLE `sync_queue` (
 	`record_type` text NOT NULL,
 	`record_id` text NOT NULL,
 	`change_count` integer DEFAULT 1 NOT NULL,
 	PRIMARY KEY(`record_type`, `record_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	`device_id` text,
+	`cursor` text,
+	`accepts_erasures` integer NOT NULL,
+	`format_version` integer NOT NULL,
+	`last_synced_at` integer
 );
 --> statement-breakpoint
 CREATE TABLE `thread_merges` (

@@ -2,6 +2,7 @@ import type { Entry } from '@weft/domain';
 import { compact, differenceBy, keyBy } from 'es-toolkit';
 
 import { areEntriesEqual, type EntryMergeResult, mergeEntries } from './entry-merge';
+import type { ThreadRecord } from './record-format';
 import {
   findCommonVersion,
   includesVersion,
@@ -37,7 +38,7 @@ function resolveEntry(
 }
 
 /** Merges downloaded entries into the journal and queues their conflict copies. */
-export async function storeIncomingEntries(
+export async function storeDownloadedEntries(
   transaction: SyncTransaction,
   records: readonly IncomingRecord<Entry>[],
 ): Promise<void> {
@@ -61,4 +62,20 @@ export async function storeIncomingEntries(
   const newCopies = differenceBy(copies, await transaction.findEntries(copies.map(getId)), getId);
   await transaction.upsertEntries(await transaction.resolveEntryTags(newCopies));
   await transaction.markForSync('entry', newCopies.map(getId));
+}
+
+/** A thread that was restored or imported here supersedes its remote deletion, as an entry does. */
+export async function storeDownloadedThreads(
+  transaction: SyncTransaction,
+  records: readonly IncomingRecord<ThreadRecord>[],
+): Promise<void> {
+  const localThreadsById = keyBy(await transaction.listThreadRecords(), getId);
+  await transaction.storeIncomingThreads(
+    records.flatMap(({ value: remote, history }) => {
+      const local = localThreadsById[remote.id];
+      return local && !history && !remote.mergedIntoId
+        ? [remote, supersedeDeletion(local, remote)]
+        : remote;
+    }),
+  );
 }

@@ -1,0 +1,103 @@
+import { DELETED_ENTRY_RETENTION_DAYS } from '@weft/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { useAction } from '@/application/query-hooks';
+import {
+  type Conflict,
+  type ConflictChoice,
+  resolveConflict,
+} from '@/application/sync/conflict-use-cases';
+import { useConflict } from '@/application/sync/sync-queries';
+import { Button } from '@/shared/components/button';
+import { NavigationHeader } from '@/shared/components/headers';
+import { RecordLoader } from '@/shared/components/missing-content-screen';
+import { Screen } from '@/shared/components/screen';
+import { Text } from '@/shared/components/text';
+import { showToast } from '@/shared/components/toast';
+import { closeScreen } from '@/shared/navigation';
+
+import { VersionCard } from './version-card';
+
+/** This screen and the reading view of the copy, which may have been deleted. */
+const DISMISSED_SCREEN_COUNT = 2;
+
+export function ConflictScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <RecordLoader query={useConflict(id)} recordName="conflict copy">
+      {(conflict) => <VersionComparison {...conflict} />}
+    </RecordLoader>
+  );
+}
+
+function VersionComparison({ copy, original }: Conflict) {
+  const resolution = useAction(resolveConflict, 'Your choice couldn’t be saved. Please try again.');
+
+  function createChoiceProps(choice: ConflictChoice, confirmationText: string) {
+    function onSuccess() {
+      showToast(confirmationText);
+      if (router.canDismiss()) router.dismiss(DISMISSED_SCREEN_COUNT);
+      else closeScreen();
+    }
+    return {
+      disabled: resolution.isPending,
+      onPress: () => resolution.mutate({ copyId: copy.id, choice }, { onSuccess }),
+    };
+  }
+
+  return (
+    <Screen
+      header={<NavigationHeader title="Compare versions" />}
+      footer={
+        <Button
+          label={original ? 'Keep both' : 'Keep this entry'}
+          size="large"
+          {...createChoiceProps('both', original ? 'Both versions kept' : 'Entry kept')}
+        />
+      }
+    >
+      <Text colour="textSecondary">
+        {original
+          ? 'This entry was changed on two devices before they could sync, so Weft kept both versions.'
+          : 'The other version of this entry has been deleted. Weft kept this one so that your changes weren’t lost.'}
+      </Text>
+      {original && (
+        <VersionCard
+          title="Current entry"
+          entry={original}
+          otherBody={copy.body}
+          action={
+            <Button
+              label="Keep only the current entry"
+              variant="tonal"
+              {...createChoiceProps('original', 'Current entry kept')}
+            />
+          }
+        />
+      )}
+      <VersionCard
+        title="Conflict copy"
+        entry={copy}
+        otherBody={(original ?? copy).body}
+        action={
+          original ? (
+            <Button
+              label="Keep only the copy"
+              variant="tonal"
+              {...createChoiceProps('copy', 'Copy kept')}
+            />
+          ) : (
+            <Button
+              label="Delete this one too"
+              variant="secondary"
+              {...createChoiceProps('original', 'Entry deleted')}
+            />
+          )
+        }
+      />
+      <Text variant="caption" colour="textSecondary">
+        A version you don’t keep stays in Recently deleted for {DELETED_ENTRY_RETENTION_DAYS} days.
+      </Text>
+    </Screen>
+  );
+}

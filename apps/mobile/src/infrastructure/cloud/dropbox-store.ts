@@ -1,0 +1,88 @@
+import type { CloudChangePage, CloudStore } from '@weft/domain';
+import { z } from 'zod';
+
+import {
+  assertSuccess,
+  callContentRoute,
+  callRpcRoute,
+  fileMetadataSchema,
+  hasErrorTag,
+  parseResult,
+} from './dropbox-api';
+import type { DropboxSession } from './dropbox-session';
+import { uploadFiles } from './dropbox-upload';
+import { type HttpResponse, parseJson } from './http-client';
+
+const MAX_PAGE_SIZE = 2000;
+
+const listResultSchema = z.object({
+  entries: z.array(
+    z.object({
+      '.tag': z.string(),
+      path_lower: z.string(),
+      rev: z.string().optional(),
+      client_modified: z.string().optional(),
+    }),
+  ),
+  cursor: z.string(),
+  has_more: z.boolean(),
+});
+
+function parsePage(response: HttpResponse, isReset: boolean): CloudChangePage {
+  const { entries, cursor, has_more: hasMore } = parseResult(listResultSchema, response);
+  const changes = entries
+    .filter((entry) => entry['.tag'] === 'file' || entry['.tag'] === 'deleted')
+    .map((entry) => ({
+      path: entry.path_lower.slice(1),
+      revision: entry.rev ?? null,
+      modifiedAt: Date.parse(entry.client_modified ?? '') || 0,
+    }));
+  return { changes, cursor, hasMore, isReset };
+}
+
+async function listDirectory(session: DropboxSession, absolutePath: string) {
+  const argument = { path: absolutePath, recursive: true, limit: MAX_PAGE_SIZE };
+  return parsePage(await callRpcRoute(session, 'list_folder', argument), true);
+}
+
+async function listChanges(session: DropboxSession, cursor: string | null) {
+  if (cursor !== null) {
+    const response = await callRpcRoute(session, 'list_folder/continue', { cursor });
+    if (!hasErrorTag(response, 'reset', 'not_found')) return parsePage(response, false);
+  }
+  return listDirectory(session, '');
+}
+
+async function downloadFile(session: DropboxSession, path: string) {
+  const response = await callContentRoute(session, 'download', { path: `/${path}` });
+  if (hasErrorTag(response, 'not_found', 'not_file')) return null;
+  assertSuccess(response);
+  const { rev } = parseJson(fileMetadataSchema, response.headers.get('Dropbox-API-Result') ?? '');
+  return { bytes: response.bytes, revision: rev };
+}
+
+async function deletePath(
+  session: DropboxSession,
+  path: string,
+  expectedRevision: string | null,
+): Promise<void> {
+  const argument = { path: `/${path}`, parent_rev: expectedRevision ?? undefined };
+  const response = await callRpcRoute(session, 'delete_v2', argument);
+  if (hasErrorTag(response, 'not_found', 'conflict')) return;
+  if (hasErrorTag(response, 'too_many_files')) {
+    const { changes } = await listDirectory(session, argument.path);
+    for (const file of changes) await deletePath(session, file.path, null);
+    if (changes.length > 0) return deletePath(session, path, null);
+  }
+  assertSuccess(response);
+}
+
+/** A CloudStore in the app's folder of the user's Dropbox. */
+export function createDropboxStore(session: DropboxSession): CloudStore {
+  return {
+    list: (cursor) => listChanges(session, cursor),
+    get: (path) => downloadFile(session, path),
+    put: (uploads) => uploadFiles(session, uploads),
+    delete: (path, expectedRevision) => deletePath(session, path, expectedRevision),
+  };
+}
