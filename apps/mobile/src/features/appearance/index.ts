@@ -1,2 +1,3 @@
+export { useJournalFont } from './appearance-choices';
 export { AppearanceProvider } from './appearance-provider';
 export { AppearanceSettings } from './appearance-settings';

@@ -1,0 +1,1 @@
+export { FontScreen as default } from '@/features/appearance/font-screen';

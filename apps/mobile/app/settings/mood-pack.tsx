@@ -1,0 +1,1 @@
+export { MoodPackScreen as default } from '@/features/appearance/mood-pack-screen';

@@ -1,0 +1,51 @@
+import { spacing } from '@weft/tokens';
+import { StyleSheet, View } from 'react-native';
+
+import { NavigationHeader } from '@/shared/components/headers';
+import { Column } from '@/shared/components/layout';
+import { Screen } from '@/shared/components/screen';
+import { Text } from '@/shared/components/text';
+import { formatCount } from '@/shared/formatting/number-format';
+import { MoodIcon } from '@/shared/moods/mood-icon';
+
+import { MOOD_PACK_SETTING, useAppearanceChoices } from './appearance-choices';
+import { ChoiceCard } from './choice-card';
+
+export function MoodPackScreen() {
+  return (
+    <Screen header={<NavigationHeader title="Mood pack" />}>
+      <Text colour="textSecondary">
+        Change whenever you like. Earlier entries show the closest mood in your new pack.
+      </Text>
+      <Column gap="md" role="radiogroup" aria-label="Mood pack">
+        {useAppearanceChoices(MOOD_PACK_SETTING).map((choice) => {
+          const { id, moods } = choice.option;
+          return (
+            <ChoiceCard
+              key={id}
+              choice={choice}
+              description={formatCount(moods.length, 'mood')}
+              hint={moods.map(({ label }) => label).join(', ')}
+            >
+              <View style={styles.moods}>
+                {moods.map((mood) => (
+                  <Column key={mood.id} gap="xs" style={styles.mood}>
+                    <MoodIcon mood={mood} size={40} />
+                    <Text variant="label" colour="textSecondary">
+                      {mood.label}
+                    </Text>
+                  </Column>
+                ))}
+              </View>
+            </ChoiceCard>
+          );
+        })}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  moods: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -14 },
+  mood: { minWidth: '20%', alignItems: 'center' },
+});
