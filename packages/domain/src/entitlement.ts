@@ -42,3 +42,8 @@ export function canCreateThread(tier: Tier, threadCount: number): boolean {
 export function getTierAfterFailedCheck(cached: Entitlement, now: number): Tier {
   return now < cached.lastVerifiedAt + ENTITLEMENT_CACHE_TTL_MS ? cached.tier : 'free';
 }
+
+/** True when the store granted access after `expiresAt`, which it does while retrying a payment. */
+export function isInGracePeriod({ tier, expiresAt, lastVerifiedAt }: Entitlement): boolean {
+  return tier !== 'free' && expiresAt !== null && expiresAt < lastVerifiedAt;
+}

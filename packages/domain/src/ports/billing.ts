@@ -1,4 +1,5 @@
 import type { Entitlement } from '../entitlement';
+import type { Unsubscribe } from './device';
 
 export type StoreEntitlement = Pick<Entitlement, 'tier' | 'expiresAt'>;
 
@@ -21,4 +22,8 @@ export interface Billing {
   getOffer(): Promise<SubscriptionOffer | null>;
   purchase(): Promise<PurchaseResult>;
   restore(): Promise<StoreEntitlement>;
+  /** Opens the store's page on which the user changes or cancels the subscription. */
+  openManagementPage(): Promise<void>;
+  /** Calls `listener` after a change outside `purchase`, such as the approval of a pending one. */
+  subscribe(listener: () => void): Unsubscribe;
 }

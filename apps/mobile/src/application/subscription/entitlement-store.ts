@@ -7,7 +7,7 @@ import {
   type StoreEntitlement,
   type Tier,
 } from '@weft/domain';
-import { withTimeout } from 'es-toolkit';
+import { attemptAsync, withTimeout } from 'es-toolkit';
 
 import { type AppContext, reportRejection } from '../app-context';
 import { createPersistedStore } from '../persisted-store';
@@ -26,43 +26,61 @@ export function useFeatureAccess(feature: ProFeature): boolean {
   return useEntitlement(({ tier }) => canUseFeature(tier, feature));
 }
 
-function cacheEntitlement(context: AppContext, entitlement: StoreEntitlement): Promise<void> {
-  return reportRejection(
+/** Store responses can arrive out of order, so each request takes a sequence number. */
+let latestSequenceNumber = 0;
+let cachedSequenceNumber = 0;
+
+/** Ignores `entitlement` when the response to a later request has been cached. */
+async function cacheEntitlement(
+  context: AppContext,
+  entitlement: StoreEntitlement,
+  sequenceNumber: number,
+): Promise<void> {
+  if (sequenceNumber < cachedSequenceNumber) return;
+  cachedSequenceNumber = sequenceNumber;
+  await reportRejection(
     context,
     store.updateState({ ...entitlement, lastVerifiedAt: context.clock.getTime() }),
   );
 }
 
+/** Never rejects: a failed or timed-out check falls back to the cached tier. */
 export async function refreshEntitlement(context: AppContext): Promise<void> {
-  try {
-    await cacheEntitlement(
-      context,
-      await withTimeout(() => context.billing.getEntitlement(), BILLING_REQUEST_TIMEOUT_MS),
-    );
-  } catch {
-    await store.updateState({
-      tier: getTierAfterFailedCheck(useEntitlement.getState(), context.clock.getTime()),
-    });
-  }
+  const sequenceNumber = ++latestSequenceNumber;
+  const [, entitlement] = await attemptAsync(() =>
+    withTimeout(() => context.billing.getEntitlement(), BILLING_REQUEST_TIMEOUT_MS),
+  );
+  if (entitlement) return cacheEntitlement(context, entitlement, sequenceNumber);
+  const tier = getTierAfterFailedCheck(useEntitlement.getState(), context.clock.getTime());
+  await reportRejection(context, store.updateState({ tier }));
 }
 
-/** Checks the entitlement now and on each foregrounding. */
+/** Checks the entitlement now, on each foregrounding and when the store reports a change. */
 export async function startEntitlementChecks(context: AppContext): Promise<void> {
-  context.events.on(
-    'foregrounded',
-    () => void reportRejection(context, refreshEntitlement(context)),
-  );
+  const startCheck = () => void refreshEntitlement(context);
+  context.events.on('foregrounded', startCheck);
+  context.billing.subscribe(startCheck);
   await refreshEntitlement(context);
 }
 
+// Neither call below has a timeout, because the store waits for the user. Access that they grant
+// is numbered on arrival, so it supersedes the checks that began while the store's sheet was open.
+
 export async function purchaseSubscription(context: AppContext): Promise<PurchaseResult['status']> {
   const result = await context.billing.purchase();
-  if (result.status === 'purchased') await cacheEntitlement(context, result.entitlement);
+  if (result.status === 'purchased')
+    await cacheEntitlement(context, result.entitlement, ++latestSequenceNumber);
   return result.status;
 }
 
 export async function restorePurchases(context: AppContext): Promise<Tier> {
+  const sequenceNumber = ++latestSequenceNumber;
   const entitlement = await context.billing.restore();
-  await cacheEntitlement(context, entitlement);
-  return entitlement.tier;
+  const isGranted = entitlement.tier !== 'free';
+  await cacheEntitlement(context, entitlement, isGranted ? ++latestSequenceNumber : sequenceNumber);
+  return getTier();
+}
+
+export function openSubscriptionManagement({ billing }: AppContext): Promise<void> {
+  return billing.openManagementPage();
 }

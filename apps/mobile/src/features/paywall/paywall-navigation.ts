@@ -6,9 +6,9 @@ import { closeScreen } from '@/shared/navigation';
 let pendingAction: (() => void) | undefined;
 
 /** Opens the Paywall with `feature` first. After a purchase it closes and `onUnlock` is called. */
-export function openPaywall(feature: ProFeature, onUnlock?: () => void): void {
+export function openPaywall(feature?: ProFeature, onUnlock?: () => void): void {
   pendingAction = onUnlock;
-  router.navigate({ pathname: '/paywall', params: { feature } });
+  router.navigate({ pathname: '/paywall', params: feature && { feature } });
 }
 
 export function clearPendingAction(): void {

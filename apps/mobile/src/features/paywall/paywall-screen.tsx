@@ -1,76 +1,121 @@
+import { FREE_THREAD_LIMIT } from '@weft/domain';
+import { MIN_TOUCH_SIZE, spacing } from '@weft/tokens';
 import { partition } from 'es-toolkit';
-import { useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAction } from '@/application/query-hooks';
-import {
-  purchaseSubscription,
-  restorePurchases,
-} from '@/application/subscription/entitlement-store';
-import { useSubscriptionOffer } from '@/application/subscription/subscription-queries';
+import { purchaseSubscription } from '@/application/subscription/entitlement-store';
 import { Button } from '@/shared/components/button';
 import { NavigationHeader, PageTitle } from '@/shared/components/headers';
-import { Column } from '@/shared/components/layout';
+import { Column, Row } from '@/shared/components/layout';
 import { ListRow } from '@/shared/components/list-group';
 import { Screen } from '@/shared/components/screen';
 import { Text } from '@/shared/components/text';
-import { showToast } from '@/shared/components/toast';
-import { ThreadsIllustration } from '@/shared/illustrations/threads-illustration';
+import { Touchable } from '@/shared/components/touchable';
+import { playSuccessHaptic } from '@/shared/haptics';
 
+import { FeatureIllustration } from './feature-illustration';
 import { clearPendingAction, closePaywallAndResume } from './paywall-navigation';
 import { PRO_FEATURES } from './pro-features';
-
-const STORE_ERROR_MESSAGE = 'The store couldn’t be reached. Please try again.';
+import { FooterHeading, PurchaseControls } from './purchase-controls';
+import { RENEWAL_TERMS } from './terms-text';
+import { useSubscription } from './use-subscription';
 
 export function PaywallScreen() {
   const parameters = useLocalSearchParams<{ feature?: string }>();
   const features = partition(PRO_FEATURES, ({ feature }) => feature === parameters.feature).flat();
-  const { data: offer } = useSubscriptionOffer();
-  const purchase = useAction(purchaseSubscription, STORE_ERROR_MESSAGE);
-  const restore = useAction(restorePurchases, STORE_ERROR_MESSAGE);
+  const { isSubscribed, statusText, restoration, startRestore, openManagementPage } =
+    useSubscription();
+  const purchase = useAction(purchaseSubscription, null);
+
+  // The tier closes the screen, not the purchase result, because a pending purchase resolves later.
+  const [wasFeatureLocked] = useState(!isSubscribed && parameters.feature !== undefined);
+  const isAwaitingAccess = wasFeatureLocked || !purchase.isIdle || !restoration.isIdle;
+  const shouldResume = useIsFocused() && isAwaitingAccess && isSubscribed;
+  useEffect(() => {
+    if (!shouldResume) return;
+    playSuccessHaptic();
+    closePaywallAndResume();
+  }, [shouldResume]);
   useEffect(() => clearPendingAction, []);
 
-  const startPurchase = () =>
-    purchase.mutate(undefined, {
-      onSuccess: (status) => status === 'purchased' && closePaywallAndResume(),
-    });
-  const startRestore = () =>
-    restore.mutate(undefined, {
-      onSuccess: (tier) =>
-        tier === 'free' ? showToast('No subscription was found.') : closePaywallAndResume(),
-    });
-
+  const showsStatus = isSubscribed && !isAwaitingAccess;
+  const restoreButton = (
+    <Button label="Restore" variant="text" isBusy={restoration.isPending} onPress={startRestore} />
+  );
   return (
     <Screen
       testID="paywall-screen"
-      header={
-        <NavigationHeader
-          isModal
-          actions={<Button label="Restore" variant="text" onPress={startRestore} />}
-        />
-      }
+      header={<NavigationHeader isModal actions={!showsStatus && restoreButton} />}
       footer={
         <>
-          <Text variant="subheading" isCentred>
-            {offer ? `${offer.localizedPrice} a ${offer.period}` : 'Purchases are unavailable'}
-          </Text>
-          <Button
-            label="Subscribe"
-            size="large"
-            disabled={!offer}
-            isBusy={purchase.isPending}
-            onPress={startPurchase}
-          />
+          {showsStatus ? (
+            <>
+              <FooterHeading title="You have Weft Pro" detail={statusText} />
+              <Button
+                label="Manage subscription"
+                variant="tonal"
+                size="large"
+                onPress={openManagementPage}
+              />
+            </>
+          ) : (
+            <PurchaseControls
+              outcome={purchase.isError ? 'failed' : purchase.data}
+              isPurchasing={purchase.isPending}
+              onPurchase={purchase.mutate}
+            />
+          )}
+          <Row style={styles.links}>
+            <FooterLink label="Privacy" path="/settings/privacy" />
+            <FooterLink label="Terms" path="/terms" />
+          </Row>
         </>
       }
     >
-      <ThreadsIllustration height={116} />
-      <PageTitle overline="Weft Pro" title={features[0]?.headline ?? ''} />
-      <Column>
+      <FeatureIllustration feature={features[0]?.feature ?? 'unlimitedThreads'} height={124} />
+      <PageTitle
+        overline="Weft Pro"
+        title={showsStatus ? 'It’s all yours' : (features[0]?.headline ?? '')}
+      />
+      <Column style={styles.features}>
         {features.map(({ feature, icon, title, description }) => (
           <ListRow key={feature} icon={icon} title={title} subtitle={description} />
         ))}
       </Column>
+      <Text variant="label" colour="textSecondary">
+        {RENEWAL_TERMS} Without Pro you keep daily journalling, moods, the calendar and{' '}
+        {FREE_THREAD_LIMIT} threads.
+      </Text>
     </Screen>
   );
 }
+
+function FooterLink({ label, path }: { label: string; path: string }) {
+  return (
+    <Touchable role="link" label={label} style={styles.link} onPress={() => router.push(path)}>
+      <Text
+        variant="label"
+        colour="textSecondary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.linkText}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  features: { marginTop: -spacing.sm },
+  links: { justifyContent: 'center', marginTop: -spacing.lg, marginBottom: -spacing.md },
+  link: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  linkText: { textDecorationLine: 'underline' },
+});

@@ -1,1 +1,29 @@
-export const SubscriptionSettings = () => null;
+import { ListGroup, ListRow } from '@/shared/components/list-group';
+
+import { openPaywall } from './paywall-navigation';
+import { useSubscription } from './use-subscription';
+
+export function SubscriptionSettings() {
+  const { isSubscribed, statusText, restoration, startRestore, openManagementPage } =
+    useSubscription();
+  return (
+    <ListGroup title="Subscription">
+      <ListRow icon="sparkles" title="Weft Pro" subtitle={statusText} onPress={openPaywall} />
+      {isSubscribed && (
+        <ListRow
+          icon="externalLink"
+          title="Manage subscription"
+          subtitle="Change or cancel it in the store"
+          onPress={openManagementPage}
+        />
+      )}
+      <ListRow
+        icon="restore"
+        title="Restore purchases"
+        subtitle={restoration.isPending ? 'Asking the store…' : 'From your store account'}
+        disabled={restoration.isPending}
+        onPress={startRestore}
+      />
+    </ListGroup>
+  );
+}

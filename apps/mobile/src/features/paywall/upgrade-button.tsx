@@ -12,7 +12,7 @@ interface UpgradeButtonProps extends Omit<ComponentProps<typeof Button>, 'label'
 
 /** Mentions the trial only when the store account is eligible for it. */
 export function UpgradeButton({ feature, ...props }: UpgradeButtonProps) {
-  const trialDayCount = useSubscriptionOffer().data?.trialDayCount;
+  const trialDayCount = useSubscriptionOffer().data?.offer?.trialDayCount;
   const label = trialDayCount ? `Try Pro free for ${trialDayCount} days` : 'See Weft Pro';
   return <Button {...props} label={label} onPress={() => openPaywall(feature)} />;
 }
