@@ -1,1 +1,1 @@
-export const ExportPdfButton = (_props: { threadId: string }) => null;
+export { ExportPdfButton } from './export-pdf-button';

@@ -1,0 +1,82 @@
+import { collapseWhitespace, type Entry, type RenderedPdf, type Thread } from '@weft/domain';
+import { keyBy } from 'es-toolkit';
+
+import type { Executor } from '@/infrastructure/database/database';
+import { type EntryCursor, listEntries } from '@/infrastructure/database/entry-list-repository';
+import { findEntries } from '@/infrastructure/database/entry-repository';
+
+import type { AppContext } from '../app-context';
+import { DocumentTooLargeError, embedPhotos } from './photo-embedding';
+
+/** The print web view holds the whole document in memory. */
+const MAX_HTML_BYTE_COUNT = 48_000_000;
+const ENTRY_BATCH_SIZE = 500;
+/** At 4 bytes per code point, this keeps a file name within the limit of 255 bytes. */
+const MAX_FILE_NAME_LENGTH = 60;
+
+export interface BookContent {
+  thread: Thread;
+  /** Oldest first. */
+  entries: readonly Entry[];
+  /** Data URIs by photo id. A photo whose file is missing or unreadable has none. */
+  photoUris: ReadonlyMap<string, string>;
+}
+
+export type PdfProgress =
+  { stage: 'entries' | 'pages' } | { stage: 'photos'; photoIndex: number; photoCount: number };
+
+export interface PdfRequest {
+  thread: Thread;
+  signal: AbortSignal;
+  renderHtml(content: BookContent): string;
+  onProgress(progress: PdfProgress): void;
+}
+
+async function listThreadEntries(executor: Executor, threadId: string): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  let cursor: EntryCursor | null = null;
+  do {
+    const page = await listEntries(executor, { threadId }, cursor, ENTRY_BATCH_SIZE);
+    const entryIds = page.entries.map(({ id }) => id);
+    const entriesById = keyBy(await findEntries(executor, entryIds), ({ id }) => id);
+    entries.push(...entryIds.flatMap((id) => entriesById[id] ?? []));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return entries.reverse();
+}
+
+/** Removes the characters that file systems or file URIs reserve. */
+function buildFileName(threadName: string): string {
+  const name = collapseWhitespace(threadName.replace(/[\p{Cc}/\\:*?"<>|%#[\]^]/gu, ' '));
+  const baseName = [...name.replace(/^[. ]+/, '')].slice(0, MAX_FILE_NAME_LENGTH).join('');
+  return `${baseName || 'Thread'}.pdf`;
+}
+
+/** Rejects with DocumentTooLargeError, and at the next step after `signal` is aborted. */
+export async function createThreadPdf(
+  context: AppContext,
+  { thread, signal, renderHtml, onProgress }: PdfRequest,
+): Promise<RenderedPdf> {
+  function startStep(progress: PdfProgress) {
+    if (signal.aborted) throw new Error(`The export of thread ${thread.id} was aborted`);
+    onProgress(progress);
+  }
+
+  startStep({ stage: 'entries' });
+  const entries = await context.database.read((executor) => listThreadEntries(executor, thread.id));
+  let html = renderHtml({ thread, entries, photoUris: new Map() });
+  const textByteCount = new TextEncoder().encode(html).length;
+  if (textByteCount > MAX_HTML_BYTE_COUNT)
+    throw new DocumentTooLargeError(`Thread ${thread.id} has ${textByteCount} bytes of text`);
+
+  const photoIds = entries.flatMap(({ photos }) => photos.map(({ id }) => id));
+  const photoUris = await embedPhotos(context, photoIds, {
+    maxByteCount: MAX_HTML_BYTE_COUNT - textByteCount,
+    onPhoto: (photoIndex) =>
+      startStep({ stage: 'photos', photoIndex, photoCount: photoIds.length }),
+  });
+
+  startStep({ stage: 'pages' });
+  if (photoUris.size > 0) html = renderHtml({ thread, entries, photoUris });
+  return context.pdfExporter.renderPdf(html, buildFileName(thread.name));
+}
