@@ -1,0 +1,95 @@
+import { findNearestMood } from '@weft/domain';
+import { radius } from '@weft/tokens';
+import { View } from 'react-native';
+import { BarChart, CurveType, LineChart } from 'react-native-gifted-charts';
+
+import { createStyleHook, useAppearance } from '@/shared/theme/appearance-context';
+
+export interface MoodChartProps {
+  type: 'bar' | 'line';
+  /** A null score leaves a gap. */
+  scores: readonly (number | null)[];
+  width: number;
+  /** Spans the scores 0 to 5. */
+  height: number;
+}
+
+const BAR_WIDTH_RATIO = 0.72;
+const DOT_SIZE = 14;
+/** Keeps a dot at the maximum score from being clipped. */
+const PLOT_TOP_PADDING = 16;
+
+const PLOT_ONLY_PROPS = {
+  disableScroll: true,
+  hideAxesAndRules: true,
+  xAxisThickness: 0,
+  yAxisThickness: 0,
+  yAxisLabelWidth: 0,
+  yAxisExtraHeight: PLOT_TOP_PADDING,
+  endSpacing: 0,
+  maxValue: 5,
+};
+
+export function MoodChart({ type, scores, width, height }: MoodChartProps) {
+  const styles = useStyles();
+  const { colours, moodPack } = useAppearance();
+  const getColour = (score: number) => findNearestMood(moodPack, score).colour;
+  const columnWidth = width / scores.length;
+  const barGap = columnWidth * (1 - BAR_WIDTH_RATIO);
+  return (
+    <View style={[styles.plot, type === 'bar' && { marginLeft: barGap / 2 }]}>
+      {type === 'bar' ? (
+        <BarChart
+          {...PLOT_ONLY_PROPS}
+          data={scores.map((score) => ({
+            value: score ?? 0,
+            frontColor: score === null ? 'transparent' : getColour(score),
+          }))}
+          width={width}
+          height={height}
+          barWidth={columnWidth - barGap}
+          barBorderRadius={8}
+          spacing={barGap}
+          initialSpacing={0}
+          disablePress
+        />
+      ) : (
+        <LineChart
+          {...PLOT_ONLY_PROPS}
+          data={scores.map((score) =>
+            score === null
+              ? {}
+              : {
+                  value: score,
+                  customDataPoint: () => (
+                    <View style={[styles.dot, { backgroundColor: getColour(score) }]} />
+                  ),
+                },
+          )}
+          width={width}
+          height={height}
+          spacing={columnWidth}
+          initialSpacing={columnWidth / 2}
+          color={colours.primary}
+          thickness={2}
+          curved
+          curveType={CurveType.QUADRATIC}
+          interpolateMissingValues={false}
+          dataPointsWidth={DOT_SIZE}
+          dataPointsHeight={DOT_SIZE}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colours) => ({
+  plot: { marginTop: -PLOT_TOP_PADDING },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderWidth: 2,
+    borderColor: colours.surface,
+    borderRadius: radius.round,
+  },
+}));

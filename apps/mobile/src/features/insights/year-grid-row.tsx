@@ -1,0 +1,89 @@
+import {
+  type CalendarMonth,
+  type DayStatistics,
+  findNearestMood,
+  getDayOfMonth,
+  listMonthDates,
+} from '@weft/domain';
+import { countBy, groupBy } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useToday } from '@/application/today-store';
+import { Row } from '@/shared/components/layout';
+import { Text } from '@/shared/components/text';
+import { formatMonth } from '@/shared/formatting/date-format';
+import { formatCount } from '@/shared/formatting/number-format';
+import { useAppearance } from '@/shared/theme/appearance-context';
+
+const COLUMN_WIDTH = 9;
+const ROW_HEIGHT = 16;
+const NO_FILL = 'none';
+
+/** A rounded rectangle 7.5 wide and 14 high. */
+const drawCell = (date: string) =>
+  `M${(getDayOfMonth(date) - 1) * COLUMN_WIDTH + 3} 1h2.5q2.5 0 2.5 2.5v9q0 2.5-2.5 2.5h-2.5q-2.5 0-2.5-2.5v-9q0-2.5 2.5-2.5Z`;
+
+interface YearGridRowProps {
+  month: CalendarMonth;
+  days: readonly DayStatistics[];
+}
+
+/** Draws one path per colour. As in the calendar, a day with entries but no mood is outlined. */
+export function YearGridRow({ month, days }: YearGridRowProps) {
+  const { colours, moodPack } = useAppearance();
+  const today = useToday();
+  const moodsByDate = new Map(
+    days.map(({ date, meanMoodScore }) => [
+      date,
+      meanMoodScore === null
+        ? { colour: NO_FILL, label: 'without a mood' }
+        : findNearestMood(moodPack, meanMoodScore),
+    ]),
+  );
+  const datesByFill = groupBy(
+    listMonthDates(month).filter((date) => date <= today || moodsByDate.has(date)),
+    (date) => moodsByDate.get(date)?.colour ?? colours.background,
+  );
+  const description = Object.entries(countBy([...moodsByDate.values()], ({ label }) => label))
+    .map(([label, dayCount]) => `${formatCount(dayCount, 'day')} ${label}`)
+    .join(', ');
+  return (
+    <Row
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={`Days of ${formatMonth(month)}: ${description || 'no entries'}`}
+    >
+      <Text
+        variant="label"
+        colour="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {formatMonth(month, 'shortMonth')}
+      </Text>
+      <View style={styles.cells}>
+        <Svg
+          width="100%"
+          height={ROW_HEIGHT}
+          viewBox={`0 0 ${31 * COLUMN_WIDTH} ${ROW_HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          {Object.entries(datesByFill).map(([fill, dates]) => (
+            <Path
+              key={fill}
+              d={dates.map(drawCell).join('')}
+              fill={fill}
+              stroke={fill === NO_FILL ? colours.textSecondary : undefined}
+              strokeWidth={0.8}
+            />
+          ))}
+        </Svg>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ label: { width: 33 }, cells: { flex: 1 } });

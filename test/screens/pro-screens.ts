@@ -1,0 +1,28 @@
+import { buildJournal, expect } from '../support/app-driver';
+import { openSample } from './screen-setup';
+
+async function openInsights(app, entries) {
+  await app.openJournal(buildJournal(entries), { tier: 'pro' });
+  await app.openTab('Insights');
+}
+
+export default {
+  insights: (app) => openSample(app, '/insights', { tier: 'pro' }),
+  async 'insights-year'(app) {
+    await openSample(app, '/insights', { tier: 'pro' });
+    await app.page.getByRole('img', { name: /^Days of January 2027/ }).scrollIntoViewIfNeeded();
+  },
+  'insights-one-entry': (app) => openInsights(app, [{ moodScore: 5 }]),
+  'insights-empty': (app) => openInsights(app, []),
+  'insights-locked': (app) => openSample(app, '/insights'),
+  paywall: (app) => openSample(app, '/paywall'),
+  async 'paywall-pending'(app) {
+    await openSample(app, '/paywall', { feature: 'pdfExport', purchase: 'pending' });
+    await app.pressButton('Subscribe');
+    await expect(app.getText('Waiting for approval')).toBeVisible();
+  },
+  'paywall-subscriber': (app) => openSample(app, '/paywall', { tier: 'trial' }),
+  terms: (app) => openSample(app, '/terms'),
+  'journal-font': (app) => openSample(app, '/settings/font'),
+  'mood-pack': (app) => openSample(app, '/settings/mood-pack', { tier: 'pro' }),
+};
