@@ -4,7 +4,7 @@ import { createBrowserServices } from './browser/browser-services';
 import { acquireTabLock } from './browser/tab-lock';
 import { DEV_SETTINGS, loadDevSettings, updateDevSettings } from './dev-settings';
 import { installDevTools } from './dev-tools';
-import { mountDevPanel } from './panel/dev-panel';
+import { mountDevPanel, openDevPanel } from './panel/dev-panel';
 
 /** Reads a parameter and removes it from the URL, so that a reload does not apply it again. */
 function consumeUrlParameter(name: string): string | null {
@@ -24,13 +24,10 @@ async function startPreview() {
     if (value !== null) await updateDevSettings({ [name]: value }).catch(console.error);
   }
   const seed = consumeUrlParameter('seed');
-  const isPanelOpen = consumeUrlParameter('devtools') !== null;
+  if (consumeUrlParameter('devtools') !== null) openDevPanel();
 
   registerApp(createBrowserServices(), async (context) => {
-    mountDevPanel(
-      await installDevTools(context, { loadsSampleJournal: seed === 'sample' }),
-      isPanelOpen,
-    );
+    mountDevPanel(await installDevTools(context, { loadsSampleJournal: seed === 'sample' }));
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Tier } from '@weft/domain';
 
 import type { AppContext } from '@/application/app-context';
+import { updatePreferences } from '@/application/preferences-store';
 import { refreshEntitlement } from '@/application/subscription/entitlement-store';
 import { useToday } from '@/application/today-store';
 
@@ -35,6 +36,8 @@ export async function installDevTools(
     async loadSampleJournal() {
       const { createSampleJournal } = await import('./journal/sample-journal');
       await replaceJournal(context, createSampleJournal(useToday.getState()));
+      // The sample's writer has long since answered the storage card on Today.
+      await updatePreferences(context, { systemBackupEnabled: false });
     },
   };
   if (loadsSampleJournal) await devTools.loadSampleJournal();

@@ -1,16 +1,11 @@
 // Fails unless both production bundles exist and their source maps list no dev or test module.
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { listBundleSources, PLATFORMS } from './bundle-sources';
 
-const BUNDLE_DIRECTORY = 'apps/mobile/dist/_expo/static/js';
 const ENTRY_POINT = '/apps/mobile/index.ts';
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|scripts)\/|\.test\.tsx?$/;
 
-for (const platform of ['ios', 'android']) {
-  const directory = join(BUNDLE_DIRECTORY, platform);
-  const sources: string[] = readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(readFileSync(join(directory, fileName), 'utf8')).sources);
+for (const platform of PLATFORMS) {
+  const sources = listBundleSources(platform);
   // Also confirms that paths are relative to the repository root, as the pattern assumes.
   if (!sources.includes(ENTRY_POINT))
     throw new Error(`The ${platform} source map lacks ${ENTRY_POINT}`);

@@ -1,11 +1,16 @@
 import { createPortableServices } from '@/root/portable-services';
 import type { AppServices } from '@/root/register-app';
 
+import { openDevPanel } from '../panel/dev-panel';
 import { adjustableClock } from '../stand-ins/adjustable-clock';
+import { createAdjustableModelLoader } from '../stand-ins/adjustable-local-model';
 import { createAdjustableNetworkMonitor } from '../stand-ins/adjustable-network-monitor';
+import { createAdjustablePhotoPicker } from '../stand-ins/adjustable-photo-picker';
 import { consoleCrashReporter } from '../stand-ins/console-crash-reporter';
 import { fakeBilling } from '../stand-ins/fake-billing';
 import { createFakeCloudProvider } from '../stand-ins/fake-cloud-provider';
+import { fakeDeviceAuthenticator } from '../stand-ins/fake-device-authenticator';
+import { scriptedSpeechRecognizer } from '../stand-ins/scripted-speech-recognizer';
 import { injectFileFaults, injectSqlFaults } from '../stand-ins/storage-faults';
 import { browserDocumentPicker } from './browser-document-picker';
 import { browserFileSharer } from './browser-file-sharer';
@@ -21,14 +26,21 @@ export function createBrowserServices(): AppServices {
     clock: adjustableClock,
     cloud: createFakeCloudProvider(),
     crashReporter: consoleCrashReporter,
+    deviceAuthenticator: fakeDeviceAuthenticator,
     documentPicker: browserDocumentPicker,
     fileSharer: browserFileSharer,
     fileStore: injectFileFaults(opfsFileStore),
     firstWeekday:
       new Intl.Locale(Intl.DateTimeFormat().resolvedOptions().locale).getWeekInfo().firstDay % 7,
+    loadLocalModel: createAdjustableModelLoader(portableServices.loadLocalModel),
     networkMonitor: createAdjustableNetworkMonitor(portableServices.networkMonitor),
+    openAppSettings: async () => openDevPanel(),
     pdfExporter: browserPdfExporter,
+    photoPicker: createAdjustablePhotoPicker(portableServices.photoPicker),
+    speechRecognizer: scriptedSpeechRecognizer,
     sqlDriver: injectSqlFaults(portableServices.sqlDriver),
+    // Not null, so that the preview shows the iOS backup choice.
+    systemBackup: { setJournalIncluded: async () => undefined },
     DateTimeInput: HtmlDateTimeInput,
   };
 }

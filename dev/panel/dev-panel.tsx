@@ -1,20 +1,27 @@
 import { sortBy } from 'es-toolkit';
-import { type ChangeEvent, useState } from 'react';
+import type { ChangeEvent } from 'react';
 import { createRoot } from 'react-dom/client';
+import { create } from 'zustand';
 
 import { DEV_SETTINGS, useDevSettings } from '../dev-settings';
 import type { DevTools } from '../dev-tools';
 
-/** public/index.html styles the panel, and hides it at phone width unless `isOpen`. */
-export function mountDevPanel(devTools: DevTools, isOpen: boolean): void {
+const usePanelState = create(() => ({ isOpen: false }));
+
+export function openDevPanel(): void {
+  usePanelState.setState({ isOpen: true });
+}
+
+/** public/index.html styles the panel, and hides it at phone width until `openDevPanel` is called. */
+export function mountDevPanel(devTools: DevTools): void {
   createRoot(document.body.appendChild(document.createElement('div'))).render(
-    <DevPanel devTools={devTools} isInitiallyOpen={isOpen} />,
+    <DevPanel devTools={devTools} />,
   );
 }
 
-function DevPanel({ devTools, isInitiallyOpen }: { devTools: DevTools; isInitiallyOpen: boolean }) {
+function DevPanel({ devTools }: { devTools: DevTools }) {
   const values = useDevSettings();
-  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const { isOpen } = usePanelState();
   return (
     <aside id="dev-panel" aria-label="Dev panel" data-open={isOpen}>
       <h1>Dev panel</h1>
@@ -40,7 +47,9 @@ function DevPanel({ devTools, isInitiallyOpen }: { devTools: DevTools; isInitial
           </label>
         );
       })}
-      {isOpen && <button onClick={() => setIsOpen(false)}>Hide panel</button>}
+      {isOpen && (
+        <button onClick={() => usePanelState.setState({ isOpen: false })}>Hide panel</button>
+      )}
     </aside>
   );
 }

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { countGraphemes, countWords, exceedsGraphemeLimit, truncateGraphemes } from './text';
+import {
+  countGraphemes,
+  countWords,
+  exceedsGraphemeLimit,
+  insertPhrase,
+  truncateGraphemes,
+} from './text';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
@@ -35,4 +41,14 @@ describe('grapheme limits', () => {
       }),
     );
   });
+});
+
+it.each([
+  ['', 0, 'Hello', 'Hello'],
+  ['We walked home.', 9, 'slowly', 'We walked slowly home.'],
+  ['We walked.', 9, 'home', 'We walked home.'],
+  ['今天。', 3, '很好', '今天。很好'],
+  ['Typed', 2, '', 'Typed'],
+])('insertPhrase(%j, %i, %j) returns %j', (text, offset, phrase, expectedText) => {
+  expect(insertPhrase(text, offset, phrase)).toBe(expectedText);
 });

@@ -42,3 +42,13 @@ export function truncateGraphemes(text: string, limit: number): string {
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
+
+/** Inserts `phrase` at `offset`, with a space on each side that would otherwise touch a word. */
+export function insertPhrase(text: string, offset: number, phrase: string): string {
+  if (phrase === '') return text;
+  const joinParts = (first: string, second: string) =>
+    /[^\s(“‘\u3000-\u9fff\uff00-\uffef]$/.test(first.slice(-1)) && /^[^\s.,;:!?)”’]/.test(second)
+      ? `${first} ${second}`
+      : first + second;
+  return joinParts(joinParts(text.slice(0, offset), phrase), text.slice(offset));
+}

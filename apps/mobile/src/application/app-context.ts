@@ -11,6 +11,7 @@ type AppEvents = {
   /** A transaction of `writeJournal` has committed. */
   journalChanged: undefined;
   foregrounded: undefined;
+  backgrounded: undefined;
   dataErased: undefined;
   /** Carries the `errorMessage` of a failed `useAction`. */
   actionFailed: string;

@@ -3,6 +3,7 @@ import type {
   Clock,
   CloudProvider,
   CrashReporter,
+  DeviceAuthenticator,
   DocumentPicker,
   FileSharer,
   FileStore,
@@ -10,7 +11,10 @@ import type {
   LocalModel,
   NetworkMonitor,
   PdfExporter,
+  PhotoPicker,
+  SpeechRecognizer,
   SqlDriver,
+  SystemBackup,
 } from '@weft/domain';
 
 /** The adapters that an entry point passes to `registerApp`. */
@@ -20,15 +24,22 @@ export interface Services {
   /** Null when the build has no cloud storage configuration. */
   cloud: CloudProvider | null;
   crashReporter: CrashReporter;
+  deviceAuthenticator: DeviceAuthenticator;
   documentPicker: DocumentPicker;
   fileSharer: FileSharer;
   fileStore: FileStore;
   imageEncoder: ImageEncoder;
   networkMonitor: NetworkMonitor;
   pdfExporter: PdfExporter;
+  photoPicker: PhotoPicker;
+  speechRecognizer: SpeechRecognizer;
   sqlDriver: SqlDriver;
+  /** Null where the journal can never be part of the system backup. */
+  systemBackup: SystemBackup | null;
   /** Returns a random lower-case UUID. */
   createId(): string;
   /** Rejects when the device cannot run the model. */
   loadLocalModel(): Promise<LocalModel>;
+  /** Opens the system's page with the app's permissions. */
+  openAppSettings(): Promise<void>;
 }

@@ -5,12 +5,13 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { type AppContext, AppContextProvider } from '@/application/app-context';
 import { startBackgroundTasks } from '@/application/startup';
 import { AppearanceProvider } from '@/features/appearance';
 import { RecoveryScreen } from '@/features/navigation/recovery-screen';
+import { AppLockGate } from '@/features/privacy';
 import { type PlatformBindings, PlatformContext } from '@/shared/platform-context';
 
 export type StartupState =
@@ -34,19 +35,19 @@ export function AppRoot({ startup, platformBindings, onRetry }: AppRootProps) {
   if (startup.status === 'loading') return null;
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <AppearanceProvider>
-          {startup.status === 'ready' ? (
-            <PlatformContext value={platformBindings}>
-              <JournalRoot context={startup.context} />
-            </PlatformContext>
-          ) : (
-            <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <AppearanceProvider>
+            {startup.status === 'ready' ? (
+              <PlatformContext value={platformBindings}>
+                <JournalRoot context={startup.context} />
+              </PlatformContext>
+            ) : (
               <RecoveryScreen error={startup.error} onRetry={onRetry} />
-            </SafeAreaProvider>
-          )}
-        </AppearanceProvider>
-      </KeyboardProvider>
+            )}
+          </AppearanceProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
@@ -56,6 +57,7 @@ function JournalRoot({ context }: { context: AppContext }) {
     const frameId = requestAnimationFrame(() => void startBackgroundTasks(context));
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') context.events.emit('foregrounded');
+      if (state === 'background') context.events.emit('backgrounded');
     });
     return () => {
       cancelAnimationFrame(frameId);
@@ -66,7 +68,9 @@ function JournalRoot({ context }: { context: AppContext }) {
   return (
     <AppContextProvider value={context}>
       <QueryClientProvider client={context.queryClient}>
-        <ExpoRoot context={routes} />
+        <AppLockGate>
+          <ExpoRoot context={routes} />
+        </AppLockGate>
       </QueryClientProvider>
     </AppContextProvider>
   );

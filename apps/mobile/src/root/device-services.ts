@@ -1,13 +1,17 @@
+import { openSettings } from 'expo-linking';
 import { getCalendars, Weekday } from 'expo-localization';
 
 import { createStoreBilling } from '@/infrastructure/billing/store-billing';
 import { createDropboxProvider } from '@/infrastructure/cloud/dropbox-provider';
 import { createSentryReporter } from '@/infrastructure/crash-reports/sentry-reporter';
 import { NativeDateTimeInput } from '@/infrastructure/date-time/native-date-time-input';
+import { expoDeviceAuthenticator } from '@/infrastructure/device/expo-device-authenticator';
+import { createSystemBackup } from '@/infrastructure/device/ios-system-backup';
 import { expoDocumentPicker } from '@/infrastructure/documents/expo-document-picker';
 import { expoFileSharer } from '@/infrastructure/files/expo-file-sharer';
 import { expoFileStore } from '@/infrastructure/files/expo-file-store';
 import { expoPdfExporter } from '@/infrastructure/pdf/expo-pdf-exporter';
+import { expoSpeechRecognizer } from '@/infrastructure/speech/expo-speech-recognizer';
 
 import { createPortableServices } from './portable-services';
 import type { AppServices } from './register-app';
@@ -18,12 +22,16 @@ export function createDeviceServices(): AppServices {
     billing: createStoreBilling(),
     cloud: createDropboxProvider(),
     crashReporter: createSentryReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
+    deviceAuthenticator: expoDeviceAuthenticator,
     documentPicker: expoDocumentPicker,
     fileSharer: expoFileSharer,
     fileStore: expoFileStore,
     // expo-localization numbers weekdays from 1.
     firstWeekday: (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - 1,
+    openAppSettings: openSettings,
     pdfExporter: expoPdfExporter,
+    speechRecognizer: expoSpeechRecognizer,
+    systemBackup: createSystemBackup(),
     DateTimeInput: NativeDateTimeInput,
   };
 }

@@ -4,6 +4,7 @@ import type { Services } from '@/application/services';
 import { loadLocalModel } from '@/infrastructure/ai/local-model-loader';
 import { createNetInfoMonitor } from '@/infrastructure/network/netinfo-monitor';
 import { expoImageEncoder } from '@/infrastructure/photos/expo-image-encoder';
+import { expoPhotoPicker } from '@/infrastructure/photos/expo-photo-picker';
 import { expoSqlDriver } from '@/infrastructure/sqlite/expo-sql-driver';
 
 /** Returns the adapters that run both on a phone and in a browser. */
@@ -14,6 +15,7 @@ export function createPortableServices() {
     imageEncoder: expoImageEncoder,
     loadLocalModel,
     networkMonitor: createNetInfoMonitor(),
+    photoPicker: expoPhotoPicker,
     sqlDriver: expoSqlDriver,
   } satisfies Partial<Services>;
 }

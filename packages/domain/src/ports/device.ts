@@ -15,3 +15,14 @@ export interface CrashReporter {
   setEnabled(isEnabled: boolean): void;
   reportError(error: unknown): void;
 }
+
+export interface DeviceAuthenticator {
+  /** Asks for biometrics or the passcode. Returns 'unsecured' when the device has neither. */
+  authenticate(): Promise<'authenticated' | 'rejected' | 'unsecured'>;
+  /** Hides the app's content in the app switcher. */
+  setSnapshotProtection(isEnabled: boolean): Promise<void>;
+}
+
+export interface SystemBackup {
+  setJournalIncluded(isIncluded: boolean): Promise<void>;
+}

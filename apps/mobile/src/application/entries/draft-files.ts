@@ -6,7 +6,7 @@ export const DRAFT_DIRECTORY = 'drafts';
 const getDraftPath = (entryId: string) => `${DRAFT_DIRECTORY}/${entryId}.json`;
 
 /** Returns null for a missing or invalid file. An invalid file is left unchanged. */
-async function readDraftAtPath(fileStore: FileStore, path: string): Promise<Draft | null> {
+export async function readDraftAtPath(fileStore: FileStore, path: string): Promise<Draft | null> {
   const bytes = await fileStore.readBytes(path);
   if (!bytes) return null;
   const [, draft] = attempt(() => draftSchema.parse(JSON.parse(new TextDecoder().decode(bytes))));
@@ -28,11 +28,12 @@ export async function readDraftFiles(fileStore: FileStore): Promise<Draft[]> {
   return compact(drafts).sort((first, second) => second.updatedAt - first.updatedAt);
 }
 
-export function writeDraftFile(fileStore: FileStore, draft: Draft): Promise<void> {
-  return fileStore.writeBytes(
-    getDraftPath(draft.id),
-    new TextEncoder().encode(JSON.stringify(draft)),
-  );
+export function writeDraftFile(
+  fileStore: FileStore,
+  draft: Draft,
+  path = getDraftPath(draft.id),
+): Promise<void> {
+  return fileStore.writeBytes(path, new TextEncoder().encode(JSON.stringify(draft)));
 }
 
 export function deleteDraftFile(fileStore: FileStore, entryId: string): Promise<void> {

@@ -25,6 +25,7 @@ export interface DraftSession {
   flushDraft(): Promise<DraftState['fileStatus']>;
   saveDraft(): Promise<void>;
   closeWithoutSaving(): Promise<void>;
+  isClosed(): boolean;
 }
 
 export function hasUnsavedChanges(draft: Draft): boolean {
@@ -62,6 +63,7 @@ export function createDraftSession(context: AppContext, initialDraft: Draft): Dr
 
   return {
     store,
+    isClosed: () => isClosed,
     updateDraft: (changes) =>
       store.setState(({ draft }) => ({
         draft: { ...draft, ...changes, updatedAt: context.clock.getTime() },

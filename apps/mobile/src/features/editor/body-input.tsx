@@ -8,10 +8,11 @@ import { type SessionProps, useDraftField } from './use-draft-session';
 interface BodyInputProps extends SessionProps {
   autoFocus: boolean;
   onFocusChange(isFocused: boolean): void;
+  onCaretMove(offset: number): void;
 }
 
 /** Scrolls its own text, which keeps the caret above the keyboard. */
-export function BodyInput({ session, autoFocus, onFocusChange }: BodyInputProps) {
+export function BodyInput({ session, autoFocus, onFocusChange, onCaretMove }: BodyInputProps) {
   return (
     <TextInput
       testID="entry-body-input"
@@ -22,6 +23,7 @@ export function BodyInput({ session, autoFocus, onFocusChange }: BodyInputProps)
       autoFocus={autoFocus}
       value={useDraftField(session, 'body')}
       onChangeText={(body) => session.updateDraft({ body })}
+      onSelectionChange={({ nativeEvent }) => onCaretMove(nativeEvent.selection.end)}
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
       style={styles.input}

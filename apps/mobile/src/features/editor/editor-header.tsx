@@ -10,15 +10,15 @@ import { type SessionProps, useDraftField } from './use-draft-session';
 const SUBTITLES = { absent: undefined, stored: 'Draft saved', failed: 'Draft not saved' };
 
 interface EditorHeaderProps extends SessionProps {
-  isSaving: boolean;
+  isBusy: boolean;
   onSave(): void;
 }
 
-export function EditorHeader({ session, isSaving, onSave }: EditorHeaderProps) {
+export function EditorHeader({ session, isBusy, onSave }: EditorHeaderProps) {
   const isNewEntry = useDraftField(session, 'base') === null;
   const fileStatus = useStore(session.store, (state) => state.fileStatus);
   useExitConfirmation(
-    fileStatus === 'failed' && !isSaving,
+    fileStatus === 'failed' && !isBusy,
     'Your draft couldn’t be saved, so your latest writing will be lost if you leave now.',
   );
 
@@ -34,7 +34,7 @@ export function EditorHeader({ session, isSaving, onSave }: EditorHeaderProps) {
       title={isNewEntry ? 'New entry' : 'Edit entry'}
       subtitle={SUBTITLES[fileStatus]}
       onBack={flushAndClose}
-      actions={<Button label="Save" size="pill" disabled={isSaving} onPress={onSave} />}
+      actions={<Button label="Save" size="pill" disabled={isBusy} onPress={onSave} />}
     />
   );
 }

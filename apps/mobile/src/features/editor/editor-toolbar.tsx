@@ -1,7 +1,7 @@
 import { countWords } from '@weft/domain';
 import { MIN_TOUCH_SIZE, PAGE_PADDING, radius, spacing } from '@weft/tokens';
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ViewProps } from 'react-native';
 
 import { Icon } from '@/shared/components/icon';
 import { Row } from '@/shared/components/layout';
@@ -20,14 +20,18 @@ const WORD_COUNT_DELAY_MS = 150;
 interface EditorToolbarProps extends SessionProps {
   /** True while the keyboard hides the mood and thread pickers. */
   showsDetails: boolean;
-  children?: ReactNode;
+  children: ReactNode;
+}
+
+export function ToolbarFrame({ style, ...props }: ViewProps) {
+  return <Row {...props} style={[useStyles().toolbar, style]} />;
 }
 
 export function EditorToolbar({ session, showsDetails, children }: EditorToolbarProps) {
   const styles = useStyles();
   const wordCount = countWords(useDebouncedBody(session, WORD_COUNT_DELAY_MS));
   return (
-    <Row gap="xs" style={styles.toolbar}>
+    <ToolbarFrame>
       {children}
       {showsDetails && <DetailsButton session={session} />}
       <Text
@@ -39,7 +43,7 @@ export function EditorToolbar({ session, showsDetails, children }: EditorToolbar
       >
         {formatCount(wordCount, 'word')}
       </Text>
-    </Row>
+    </ToolbarFrame>
   );
 }
 
@@ -69,15 +73,15 @@ const useStyles = createStyleHook((colours) => ({
     minHeight: 56,
     marginHorizontal: PAGE_PADDING,
     marginVertical: spacing.md,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.lg,
+    gap: 0,
+    paddingHorizontal: 5,
     borderWidth: 1,
     borderColor: colours.border,
     borderRadius: radius.round,
     backgroundColor: colours.surface,
     boxShadow: '0 4px 14px #00000012',
   },
-  wordCount: { flex: 1, textAlign: 'right' },
+  wordCount: { flex: 1, marginRight: spacing.md, textAlign: 'right' },
   details: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

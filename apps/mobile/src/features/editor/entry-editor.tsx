@@ -1,6 +1,6 @@
 import type { Draft } from '@weft/domain';
 import { PAGE_PADDING, spacing } from '@weft/tokens';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -12,22 +12,47 @@ import { playSuccessHaptic } from '@/shared/haptics';
 import { closeScreen } from '@/shared/navigation';
 
 import { BodyInput } from './body-input';
+import { CaptureButtons, PermissionNotice } from './capture-controls';
+import type { Capture } from './capture-request';
 import { DateTimeButton } from './date-time-button';
+import { DictationBar } from './dictation-bar';
 import { EditorHeader } from './editor-header';
 import { EditorMenu } from './editor-menu';
 import { EditorNotice } from './editor-notice';
 import { EditorToolbar } from './editor-toolbar';
 import { MoodPicker } from './mood-picker';
+import { PhotoStrip } from './photo-strip';
 import { ThreadPicker } from './thread-picker';
+import { useDictation } from './use-dictation';
 import { useDraftSession } from './use-draft-session';
+import { usePhotoAttachment } from './use-photo-attachment';
 
-export function EntryEditor({ initialDraft }: { initialDraft: Draft }) {
+interface EntryEditorProps {
+  initialDraft: Draft;
+  /** Started when the editor opens, in place of the keyboard. */
+  capture?: Capture;
+}
+
+export function EntryEditor({ initialDraft, capture }: EntryEditorProps) {
   const session = useDraftSession(initialDraft);
   const saving = useAction(() => session.saveDraft(), null);
+  const caretOffsetRef = useRef(Infinity);
+  const { dictation, beginDictation, isStarting } = useDictation(
+    session,
+    () => caretOffsetRef.current,
+  );
+  const attachment = usePhotoAttachment(session);
   const [isBodyFocused, setIsBodyFocused] = useState(false);
   const isCollapsed = useKeyboardState(({ isVisible }) => isVisible) && isBodyFocused;
 
+  const { addPhotos } = attachment;
+  useEffect(() => {
+    if (capture === 'dictation') beginDictation();
+    if (capture === 'camera') addPhotos('camera');
+  }, [capture, beginDictation, addPhotos]);
+
   function saveAndClose() {
+    dictation?.abortDictation();
     saving.mutate(undefined, {
       onSuccess() {
         playSuccessHaptic();
@@ -37,18 +62,15 @@ export function EntryEditor({ initialDraft }: { initialDraft: Draft }) {
     });
   }
 
+  const header = (
+    <EditorHeader
+      session={session}
+      isBusy={saving.isPending || saving.isSuccess || attachment.isAttaching}
+      onSave={saveAndClose}
+    />
+  );
   return (
-    <Screen
-      scrolls={false}
-      background="surface"
-      header={
-        <EditorHeader
-          session={session}
-          isSaving={saving.isPending || saving.isSuccess}
-          onSave={saveAndClose}
-        />
-      }
-    >
+    <Screen scrolls={false} background="surface" header={header}>
       <Column gap="sm" style={styles.top}>
         <Row style={styles.topRow}>
           <DateTimeButton session={session} />
@@ -58,18 +80,31 @@ export function EntryEditor({ initialDraft }: { initialDraft: Draft }) {
       </Column>
       <BodyInput
         session={session}
-        autoFocus={initialDraft.base === null}
+        autoFocus={initialDraft.base === null && !capture}
         onFocusChange={setIsBodyFocused}
+        onCaretMove={(offset) => (caretOffsetRef.current = offset)}
       />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={[styles.details, isCollapsed && styles.hidden]}
         contentContainerStyle={styles.detailsContent}
       >
+        <PhotoStrip session={session} attachment={attachment} />
         <MoodPicker session={session} />
         <ThreadPicker session={session} />
+        <PermissionNotice />
       </ScrollView>
-      <EditorToolbar session={session} showsDetails={isCollapsed} />
+      {dictation ? (
+        <DictationBar dictation={dictation} />
+      ) : (
+        <EditorToolbar session={session} showsDetails={isCollapsed}>
+          <CaptureButtons
+            attachment={attachment}
+            isDictationStarting={isStarting}
+            onDictate={beginDictation}
+          />
+        </EditorToolbar>
+      )}
     </Screen>
   );
 }
@@ -77,7 +112,7 @@ export function EntryEditor({ initialDraft }: { initialDraft: Draft }) {
 const styles = StyleSheet.create({
   top: { paddingHorizontal: PAGE_PADDING, paddingTop: spacing.sm },
   topRow: { justifyContent: 'space-between', marginRight: -spacing.sm },
-  details: { flexGrow: 0, maxHeight: '58%' },
+  details: { flexGrow: 0, maxHeight: '52%' },
   detailsContent: { gap: spacing.lg, paddingHorizontal: PAGE_PADDING, paddingTop: spacing.md },
   hidden: { display: 'none' },
 });

@@ -1,8 +1,10 @@
 import { countWords, type Entry, resolveMood } from '@weft/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { useEntry } from '@/application/entries/entry-queries';
 import { useThreads } from '@/application/threads/thread-queries';
+import { PhotoGallery } from '@/features/photos';
 import { ConflictNotice } from '@/features/sync';
 import { IconButton } from '@/shared/components/button';
 import { NavigationHeader, PageTitle } from '@/shared/components/headers';
@@ -46,7 +48,7 @@ function ReadingView({ entry }: { entry: Entry }) {
     </>
   );
   const moodBadge = mood && (
-    <Column gap="xs" style={{ alignItems: 'center' }}>
+    <Column gap="xs" style={styles.mood}>
       <MoodIcon mood={mood} size={38} />
       <Text variant="label" colour="textSecondary">
         {mood.label}
@@ -71,8 +73,9 @@ function ReadingView({ entry }: { entry: Entry }) {
           {entry.body.trim()}
         </Text>
       )}
+      {entry.photos.length > 0 && <PhotoGallery photos={entry.photos} />}
       {threads.length > 0 && (
-        <Row wraps style={{ rowGap: 0 }}>
+        <Row wraps style={styles.chips}>
           {threads.map((thread) => (
             <ThreadChipButton
               key={thread.id}
@@ -88,3 +91,5 @@ function ReadingView({ entry }: { entry: Entry }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ mood: { alignItems: 'center' }, chips: { rowGap: 0 } });

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { useDeniedPhotoSources } from '@/application/permission-queries';
 import { useStreaks } from '@/application/statistics-queries';
-import { Button } from '@/shared/components/button';
+import { openEditorWithCapture } from '@/features/editor';
+import { Button, IconButton } from '@/shared/components/button';
 import { FeatureCard } from '@/shared/components/card';
 import { Icon } from '@/shared/components/icon';
 import { Column, Row } from '@/shared/components/layout';
@@ -10,6 +12,7 @@ import { Text } from '@/shared/components/text';
 import { formatNumber } from '@/shared/formatting/number-format';
 
 export function PromptCard({ hasWrittenToday }: { hasWrittenToday: boolean }) {
+  const isCameraDenied = useDeniedPhotoSources().includes('camera');
   const streaks = useStreaks().data;
   return (
     <FeatureCard>
@@ -35,6 +38,20 @@ export function PromptCard({ hasWrittenToday }: { hasWrittenToday: boolean }) {
           onPress={() => router.navigate('/entry/new')}
           style={styles.writeButton}
         />
+        <IconButton
+          icon="microphone"
+          label="Dictate an entry"
+          variant="tonal"
+          onPress={() => openEditorWithCapture('dictation')}
+        />
+        {!isCameraDenied && (
+          <IconButton
+            icon="camera"
+            label="Start with a photo"
+            variant="tonal"
+            onPress={() => openEditorWithCapture('camera')}
+          />
+        )}
       </Row>
     </FeatureCard>
   );

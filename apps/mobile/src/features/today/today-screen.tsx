@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEntryList } from '@/application/entries/entry-queries';
 import { useToday } from '@/application/today-store';
 import { EntryTimeline } from '@/features/entries';
+import { StorageChoiceCard } from '@/features/privacy';
 import { RelatedEntriesBanner, SuggestionsBanner } from '@/features/suggestions';
 import { UnreadSummaryBanner } from '@/features/summaries';
 import { IconButton } from '@/shared/components/button';
@@ -50,6 +51,7 @@ export function TodayScreen() {
       <RelatedEntriesBanner />
       <SuggestionsBanner />
       <UnreadSummaryBanner />
+      <StorageChoiceCard entryCount={entries.length} />
       <MemoryCard />
     </>
   );

@@ -1,0 +1,92 @@
+import { type DictationAvailability, insertPhrase, type Recognition } from '@weft/domain';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { AppContext } from './app-context';
+import { runWithoutLocking } from './app-lock';
+import type { DraftSession } from './entries/draft-session';
+import { refreshPermissions } from './permission-queries';
+
+const LEVEL_HISTORY_LENGTH = 16;
+
+export interface DictationSession {
+  store: StoreApi<{ levels: number[]; elapsedMs: number }>;
+  /** Ends after the final transcript has been inserted. */
+  stopDictation(): void;
+  /** Ends at once and keeps the text inserted so far. */
+  abortDictation(): void;
+  /** Ends at once and removes the inserted text. */
+  cancelDictation(): void;
+}
+
+interface DictationOptions {
+  draftSession: DraftSession;
+  caretOffset: number;
+  onEnd(hasFailed: boolean): void;
+}
+
+/** Inserts the live transcript at `caretOffset`. Typing ends the session, so it never replaces typed text. */
+export async function startDictation(
+  context: AppContext,
+  { draftSession, caretOffset, onEnd }: DictationOptions,
+): Promise<DictationSession | Exclude<DictationAvailability, 'available'>> {
+  const getBody = () => draftSession.store.getState().draft.body;
+  const store = createStore(() => ({
+    levels: Array<number>(LEVEL_HISTORY_LENGTH).fill(0),
+    elapsedMs: 0,
+  }));
+  let typedBody = getBody();
+  let dictatedBody = typedBody;
+  let startTime: number | undefined;
+  let recognition: Recognition | undefined;
+  let unsubscribe: (() => void) | undefined;
+
+  function insertTranscript(transcript: string) {
+    dictatedBody = insertPhrase(typedBody, caretOffset, transcript);
+    draftSession.updateDraft({ body: dictatedBody });
+  }
+
+  function endSession(hasFailed: boolean) {
+    recognition = undefined;
+    unsubscribe?.();
+    onEnd(hasFailed);
+  }
+
+  function abortDictation() {
+    if (!recognition) return;
+    recognition.abort();
+    endSession(false);
+  }
+
+  function recordLevel(level: number) {
+    const now = context.clock.getTime();
+    startTime ??= now;
+    store.setState({
+      levels: [...store.getState().levels.slice(1), level],
+      elapsedMs: now - startTime,
+    });
+  }
+
+  const result = await runWithoutLocking(() =>
+    context.speechRecognizer.startRecognition({
+      onTranscript: insertTranscript,
+      onLevel: recordLevel,
+      onEnd: endSession,
+    }),
+  );
+  void refreshPermissions(context);
+  if (typeof result === 'string') return result;
+
+  recognition = result;
+  // The user may have typed while the recognizer was starting.
+  typedBody = dictatedBody = getBody();
+  unsubscribe = draftSession.store.subscribe(() => getBody() !== dictatedBody && abortDictation());
+  return {
+    store,
+    abortDictation,
+    stopDictation: () => recognition?.stop(),
+    cancelDictation() {
+      if (recognition) insertTranscript('');
+      abortDictation();
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { type DictationAvailability, PHOTO_SOURCES, type PhotoSource } from '@weft/domain';
+import { filterAsync } from 'es-toolkit';
+
+import { type AppContext, useAppContext } from './app-context';
+
+const PERMISSIONS_QUERY_KEY = 'permissions';
+
+export function refreshPermissions({ queryClient }: AppContext): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [PERMISSIONS_QUERY_KEY] });
+}
+
+export function useDeniedPhotoSources(): PhotoSource[] {
+  const { photoPicker } = useAppContext();
+  const { data } = useQuery({
+    queryKey: [PERMISSIONS_QUERY_KEY, 'photos'],
+    queryFn: () => filterAsync(PHOTO_SOURCES, (source) => photoPicker.isDenied(source)),
+  });
+  return data ?? [];
+}
+
+export function useDictationAvailability(): DictationAvailability {
+  const { speechRecognizer } = useAppContext();
+  const { data } = useQuery({
+    queryKey: [PERMISSIONS_QUERY_KEY, 'dictation'],
+    queryFn: () => speechRecognizer.getAvailability(),
+  });
+  return data ?? 'available';
+}

@@ -1,0 +1,1 @@
+export { PhotoButton, PhotoGallery } from './photo-gallery';

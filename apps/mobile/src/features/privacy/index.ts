@@ -1,0 +1,2 @@
+export { AppLockGate } from './app-lock-gate';
+export { StorageChoiceCard } from './storage-choice-card';

@@ -1,0 +1,109 @@
+import { useAppContext } from '@/application/app-context';
+import { setAppLockEnabled } from '@/application/app-lock';
+import { updatePreferences, usePreferences } from '@/application/preferences-store';
+import { useAction } from '@/application/query-hooks';
+import { FeatureCard } from '@/shared/components/card';
+import { NavigationHeader } from '@/shared/components/headers';
+import { ListGroup, ListRow, SwitchRow } from '@/shared/components/list-group';
+import { Screen } from '@/shared/components/screen';
+import { Text } from '@/shared/components/text';
+import { showToast } from '@/shared/components/toast';
+
+export function PrivacyScreen() {
+  return (
+    <Screen header={<NavigationHeader title="Privacy" />}>
+      <FeatureCard>
+        <Text variant="heading">We can’t read your journal</Text>
+        <Text colour="textSecondary">
+          Weft has no servers, accounts, adverts or trackers. Nothing you write is ever sent to us.
+        </Text>
+      </FeatureCard>
+      <PrivacyChoices />
+      <ListGroup title="Stays on this device">
+        <ListRow
+          icon="book"
+          title="Entries, drafts and photos"
+          subtitle="Kept in Weft’s private storage. Photos are saved without their location."
+        />
+        <ListRow
+          icon="sparkles"
+          title="Suggestions and summaries"
+          subtitle="Worked out on this phone, with or without a connection."
+        />
+        <ListRow
+          icon="microphone"
+          title="Dictation"
+          subtitle="Offered only where your phone can do it offline. No audio is saved."
+        />
+      </ListGroup>
+      <ListGroup title="Can leave this device">
+        <ListRow
+          icon="cloud"
+          title="Sync, if you turn it on"
+          subtitle="Entries, threads and photos go to your own Dropbox, as files that anyone with access to that account can read."
+        />
+        <ListRow
+          icon="share"
+          title="Backups and PDFs you share"
+          subtitle="They go only where you send them, and aren’t encrypted."
+        />
+        <ListRow
+          icon="warning"
+          title="Crash reports"
+          subtitle="The app version, the kind of error and where in our code it happened go to Sentry. They hold nothing you wrote and no identifier."
+        />
+        <ListRow
+          icon="info"
+          title="Outside Weft"
+          subtitle="Your app store handles purchases. Your keyboard, its own dictation and your clipboard follow their own privacy settings."
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+function PrivacyChoices() {
+  const context = useAppContext();
+  const preferences = usePreferences();
+  const lockChange = useAction(
+    setAppLockEnabled,
+    'App lock couldn’t be changed. Please try again.',
+  );
+
+  function changeAppLock(isEnabled: boolean) {
+    lockChange.mutate(isEnabled, {
+      onSuccess(result) {
+        if (isEnabled && result === 'unsecured')
+          showToast('Set a passcode for your phone first, then turn on app lock.');
+      },
+    });
+  }
+
+  return (
+    <ListGroup title="Your choices">
+      <SwitchRow
+        icon="lock"
+        title="App lock"
+        subtitle="Face, fingerprint or passcode to open"
+        isOn={preferences.appLockEnabled}
+        onChange={changeAppLock}
+      />
+      {context.systemBackup && (
+        <SwitchRow
+          icon="archive"
+          title="Include in iPhone backup"
+          subtitle="Your own iCloud or computer backup"
+          isOn={preferences.systemBackupEnabled === true}
+          onChange={(systemBackupEnabled) => updatePreferences(context, { systemBackupEnabled })}
+        />
+      )}
+      <SwitchRow
+        icon="chart"
+        title="Share anonymous analytics"
+        subtitle="Crash reports only"
+        isOn={preferences.analyticsEnabled}
+        onChange={(analyticsEnabled) => updatePreferences(context, { analyticsEnabled })}
+      />
+    </ListGroup>
+  );
+}

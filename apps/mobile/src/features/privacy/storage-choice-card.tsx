@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useAppContext } from '@/application/app-context';
+import { updatePreferences, usePreferences } from '@/application/preferences-store';
+import { Banner } from '@/shared/components/banner';
+import { ListGroup, ListRow } from '@/shared/components/list-group';
+import { Sheet } from '@/shared/components/sheet';
+import { Text } from '@/shared/components/text';
+
+const MIN_ENTRY_COUNT = 3;
+
+/** Asks where the journal should be kept, from the third entry until the user has chosen. */
+export function StorageChoiceCard({ entryCount }: { entryCount: number }) {
+  const context = useAppContext();
+  const hasChosen = usePreferences(({ systemBackupEnabled }) => systemBackupEnabled !== null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (hasChosen || entryCount < MIN_ENTRY_COUNT) return null;
+
+  function openSync() {
+    setIsSheetOpen(false);
+    router.navigate('/settings/sync');
+  }
+
+  return (
+    <>
+      <Banner
+        icon="phone"
+        title="Your journal is only on this phone"
+        message="Choose how to keep it safe"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title="If you lost this phone" onClose={() => setIsSheetOpen(false)}>
+          <Text colour="textSecondary">
+            Weft keeps no copy of your journal, and leaves it out of your phone’s cloud backup
+            unless you say so.
+          </Text>
+          <ListGroup>
+            {context.cloud && (
+              <ListRow
+                icon="cloud"
+                title="Turn on sync"
+                subtitle="A copy in your own Dropbox"
+                onPress={openSync}
+              />
+            )}
+            {context.systemBackup && (
+              <ListRow
+                icon="archive"
+                title="Include in my iPhone backup"
+                subtitle="Restored with the rest of your phone"
+                onPress={() => updatePreferences(context, { systemBackupEnabled: true })}
+              />
+            )}
+            <ListRow
+              icon="phone"
+              title="Keep on this device only"
+              subtitle="Losing the phone means losing the journal"
+              onPress={() => updatePreferences(context, { systemBackupEnabled: false })}
+            />
+          </ListGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}
