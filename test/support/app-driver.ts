@@ -41,6 +41,14 @@ export function createAppDriver(page) {
       await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
     },
 
+    /** Cuts the network. Code that loads on demand is read from disk, as it is on a phone. */
+    async goOffline() {
+      await page.route(/\/(_expo|assets)\//, (route) =>
+        route.fulfill({ path: `dev/dist${new URL(route.request().url()).pathname}` }),
+      );
+      await page.context().setOffline(true);
+    },
+
     async reloadPage() {
       await page.reload();
       await app.waitUntilReady();

@@ -1,0 +1,41 @@
+import { buildJournal, expect } from '../support/app-driver';
+import { openSample } from './screen-setup';
+
+const PRO = { tier: 'pro' };
+
+async function openSuggestions(app) {
+  await openSample(app, '/suggestions', PRO);
+  await expect(app.getText('These keep coming up')).toBeVisible();
+}
+
+export default {
+  async 'today-pro'(app) {
+    await openSample(app, '/', PRO);
+    await expect(app.getButton('Your December summary is ready')).toBeVisible();
+  },
+  suggestions: openSuggestions,
+  async 'suggestion-review'(app) {
+    await openSuggestions(app);
+    await app
+      .getButton(/^Review all/)
+      .first()
+      .click();
+  },
+  async 'suggestions-threshold'(app) {
+    await app.openJournal(buildJournal(Array(6).fill({})), PRO);
+    await app.openPath('/suggestions');
+  },
+  'suggestions-locked': (app) => openSample(app, '/suggestions'),
+  async summaries(app) {
+    await openSample(app, '/summaries', PRO);
+    await expect(app.getButton(/^July 2026/)).toBeAttached();
+  },
+  async 'summaries-failed'(app) {
+    await openSample(app, '/summaries', { ...PRO, model: 'unavailable' });
+    await expect(app.getButton('Retry').nth(4)).toBeVisible();
+  },
+  async summary(app) {
+    await openSample(app, '/summaries', PRO);
+    await app.pressButton(/^December 2026/);
+  },
+};
