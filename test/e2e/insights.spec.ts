@@ -28,9 +28,9 @@ test('Insights loads its charts on demand and updates every card after a save', 
   await app.openJournal(buildJournal([{ entryDate: '2025-06-01' }], { Pottery: [] }), {
     tier: 'pro',
   });
+  expect(requestedUrls.join()).not.toMatch(/mood-chart|Caveat|Lora|Atkinson/);
   await app.openTab('Insights');
   await expect(app.getText('Patterns start with one mood')).toBeVisible();
-  expect(requestedUrls.join()).not.toMatch(/mood-chart|Caveat|Lora|Atkinson/);
 
   await app.writeEntry('First bowl', { mood: 'Happy', threads: ['Pottery'] });
   await expect(getFigure(page, 'Thursday: 5.0')).toBeVisible();

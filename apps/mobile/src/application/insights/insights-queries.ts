@@ -1,4 +1,4 @@
-import { type CalendarMonth, getMonth } from '@weft/domain';
+import { getMonth } from '@weft/domain';
 
 import { findFirstEntryDate, listMoodCounts } from '@/infrastructure/database/insights-repository';
 
@@ -6,13 +6,9 @@ import { useJournalQuery } from '../query-hooks';
 import { useToday } from '../today-store';
 import { listMonthMoods, listThreadMoods, listWeekdayMoods } from './mood-series';
 
-export function useCurrentMonth(): CalendarMonth {
-  return getMonth(useToday());
-}
-
 /** The data of the charts at the top of Insights. */
 export function useMoodSeries(firstWeekday: number) {
-  const month = useCurrentMonth();
+  const month = getMonth(useToday());
   return useJournalQuery(['mood-series', month, firstWeekday], async (executor) => ({
     weekdays: await listWeekdayMoods(executor, firstWeekday),
     months: await listMonthMoods(executor, month),

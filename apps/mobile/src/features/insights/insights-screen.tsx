@@ -16,6 +16,7 @@ import { formatNumber } from '@/shared/formatting/number-format';
 import { usePlatformBindings } from '@/shared/platform-context';
 import { useAppearance } from '@/shared/theme/appearance-context';
 
+import { useMoodChart } from './chart-layer';
 import { ThreadMoodsCard, TopMoodsCard } from './ranking-cards';
 import { TrendCard } from './trend-card';
 import { WeekdayCard } from './weekday-card';
@@ -58,14 +59,18 @@ function Totals() {
 }
 
 function MoodCharts() {
+  // The chart library and both queries start now, so that none waits for another to be rendered.
+  useMoodChart();
+  const seriesQuery = useMoodSeries(usePlatformBindings().firstWeekday);
+  const breakdownQuery = useMoodBreakdown();
   return (
-    <QueryContent query={useMoodSeries(usePlatformBindings().firstWeekday)}>
+    <QueryContent query={seriesQuery}>
       {({ weekdays, months }) =>
         weekdays.some(({ entryCount }) => entryCount > 0) ? (
           <>
             <WeekdayCard weekdays={weekdays} />
             <TrendCard months={months} />
-            <MoodBreakdown />
+            <MoodBreakdown query={breakdownQuery} />
           </>
         ) : (
           <EmptyState
@@ -80,10 +85,10 @@ function MoodCharts() {
   );
 }
 
-function MoodBreakdown() {
+function MoodBreakdown({ query }: { query: ReturnType<typeof useMoodBreakdown> }) {
   const { moodPack } = useAppearance();
   return (
-    <QueryContent query={useMoodBreakdown()}>
+    <QueryContent query={query}>
       {({ moodCounts, threads, firstEntryDate }) => (
         <>
           <TopMoodsCard topMoods={listTopMoods(moodPack, moodCounts)} />

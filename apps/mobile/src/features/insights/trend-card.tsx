@@ -1,5 +1,6 @@
 import { findNearestMood } from '@weft/domain';
 import { spacing } from '@weft/tokens';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { findTrend, rankByMeanScore } from '@/application/insights/mood-patterns';
@@ -36,7 +37,7 @@ function describeExtremes(months: readonly MonthMood[]): string {
   return `Highest in ${highest.name} (${highest.score}), lowest in ${lowest.name} (${lowest.score}).`;
 }
 
-export function TrendCard({ months }: { months: readonly MonthMood[] }) {
+export const TrendCard = memo(function TrendCard({ months }: { months: readonly MonthMood[] }) {
   const styles = useStyles();
   const { moodPack } = useAppearance();
   const trend = findTrend(months);
@@ -80,7 +81,7 @@ export function TrendCard({ months }: { months: readonly MonthMood[] }) {
       </Text>
     </InsightCard>
   );
-}
+});
 
 const useStyles = createStyleHook((colours) => ({
   axis: {

@@ -1,4 +1,5 @@
 import { radius, spacing } from '@weft/tokens';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { findHighestGroup } from '@/application/insights/mood-patterns';
@@ -16,7 +17,11 @@ const HEIGHT_PER_SCORE = 18;
 const PLOT_HEIGHT = 5 * HEIGHT_PER_SCORE;
 const VALUE_HEIGHT = 22;
 
-export function WeekdayCard({ weekdays }: { weekdays: readonly WeekdayMood[] }) {
+export const WeekdayCard = memo(function WeekdayCard({
+  weekdays,
+}: {
+  weekdays: readonly WeekdayMood[];
+}) {
   const styles = useStyles();
   const highest = findHighestGroup(weekdays);
   return (
@@ -61,7 +66,7 @@ export function WeekdayCard({ weekdays }: { weekdays: readonly WeekdayMood[] }) 
       </View>
     </InsightCard>
   );
-}
+});
 
 const useStyles = createStyleHook((colours) => ({
   columns: { flexDirection: 'row', marginHorizontal: -spacing.xs },

@@ -4,9 +4,9 @@ import { groupBy } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCurrentMonth } from '@/application/insights/insights-queries';
 import { getYearRange, listYearMonths, YEAR_MONTH_COUNT } from '@/application/insights/mood-series';
 import { useDayStatistics } from '@/application/statistics-queries';
+import { useToday } from '@/application/today-store';
 import { IconButton } from '@/shared/components/button';
 import { Column, Row } from '@/shared/components/layout';
 import { Text } from '@/shared/components/text';
@@ -19,7 +19,8 @@ import { YearGridRow } from './year-grid-row';
 /** Twelve months as a grid with one row per month and one cell per day. */
 export function YearCard({ firstEntryDate }: { firstEntryDate: CalendarDate }) {
   const [yearOffset, setYearOffset] = useState(0);
-  const lastMonth = addCalendarMonths(useCurrentMonth(), yearOffset * YEAR_MONTH_COUNT);
+  const today = useToday();
+  const lastMonth = addCalendarMonths(getMonth(today), yearOffset * YEAR_MONTH_COUNT);
   const range = getYearRange(lastMonth);
   const daysByMonth = groupBy(useDayStatistics({ range }).data ?? [], ({ date }) => getMonth(date));
   return (
@@ -45,7 +46,7 @@ export function YearCard({ firstEntryDate }: { firstEntryDate: CalendarDate }) {
       </Row>
       <Column>
         {listYearMonths(lastMonth).map((month) => (
-          <YearGridRow key={month} month={month} days={daysByMonth[month] ?? []} />
+          <YearGridRow key={month} month={month} days={daysByMonth[month] ?? []} today={today} />
         ))}
       </Column>
       <MoodLegend />

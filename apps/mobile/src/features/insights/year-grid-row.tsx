@@ -1,4 +1,5 @@
 import {
+  type CalendarDate,
   type CalendarMonth,
   type DayStatistics,
   findNearestMood,
@@ -9,7 +10,6 @@ import { countBy, groupBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useToday } from '@/application/today-store';
 import { Row } from '@/shared/components/layout';
 import { Text } from '@/shared/components/text';
 import { formatMonth } from '@/shared/formatting/date-format';
@@ -27,12 +27,12 @@ const drawCell = (date: string) =>
 interface YearGridRowProps {
   month: CalendarMonth;
   days: readonly DayStatistics[];
+  today: CalendarDate;
 }
 
 /** Draws one path per colour. As in the calendar, a day with entries but no mood is outlined. */
-export function YearGridRow({ month, days }: YearGridRowProps) {
+export function YearGridRow({ month, days, today }: YearGridRowProps) {
   const { colours, moodPack } = useAppearance();
-  const today = useToday();
   const moodsByDate = new Map(
     days.map(({ date, meanMoodScore }) => [
       date,
