@@ -1,5 +1,6 @@
 import { RECORD_FORMAT_VERSION } from '@weft/sync';
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 
 import type { Executor } from './database';
 import { entries, photos } from './schema/journal-schema';
@@ -18,9 +19,12 @@ export interface PendingCounts {
   newerFormatCount: number;
 }
 
+/** Every transaction of a run starts with this query, so its SQL is built once. */
+const getStateQuery = memoize((executor: Executor) => executor.select().from(syncState).prepare());
+
 /** Returns null when no account has been connected since installation or the last erasure. */
 export async function findSyncState(executor: Executor): Promise<SyncState | null> {
-  return (await executor.select().from(syncState))[0] ?? null;
+  return (await getStateQuery(executor).all())[0] ?? null;
 }
 
 export async function updateSyncState(

@@ -1,0 +1,139 @@
+import { createMemoryCloudStore } from '@test/fakes/memory-cloud-store';
+import { createDevice, syncDevices } from '@test/support/sync-devices';
+import { buildEntry, readPreviews, storeEntries } from '@test/support/test-context';
+import { CloudError } from '@weft/domain';
+
+import { createDraft } from '../entries/draft-use-cases';
+import { saveEntry } from '../entries/entry-use-cases';
+import { startSync } from './sync-scheduler';
+import { useSyncStatus } from './sync-status-store';
+import { connectSync, deleteAllData, requestSync, uploadAfterCloudErasure } from './sync-use-cases';
+
+const HOUR_MS = 3_600_000;
+let store;
+let device;
+let list;
+let reportConnectivity;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  useSyncStatus.setState(useSyncStatus.getInitialState());
+  store = createMemoryCloudStore();
+  device = await createDevice(store, { networkMonitor: { subscribe: (listener) => (reportConnectivity = listener) } });
+  await storeEntries(device, [buildEntry()]);
+  await startSync(device);
+  list = jest.spyOn(device.cloud.store, 'list');
+});
+
+afterEach(() => {
+  expect(device.crashReporter.errors).toEqual([]);
+  jest.clearAllTimers();
+  jest.useRealTimers();
+});
+
+const writeEntry = () => saveEntry(device, { ...createDraft(device), body: 'New entry' });
+const listDirectories = () => [...store.files.keys()].map((path) => path.split('/')[0]).sort();
+
+it('syncs at launch, on foregrounding and on reconnection, and never polls', async () => {
+  expect(store.files.size).toBe(1);
+  device.events.emit('foregrounded');
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  reportConnectivity(false);
+  expect(useSyncStatus.getState().failure).toBe('unreachable');
+  reportConnectivity(true);
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(list).toHaveBeenCalledTimes(2);
+  expect(useSyncStatus.getState()).toMatchObject({ failure: null, pendingCount: 0 });
+});
+
+it('uploads consecutive writes in one run', async () => {
+  await writeEntry();
+  await writeEntry();
+  await jest.advanceTimersByTimeAsync(1500);
+
+  expect(list).toHaveBeenCalledTimes(1);
+  expect(store.files.size).toBe(3);
+});
+
+it.each(['unreachable', 'serverError'])('retries %s with exponential backoff', async (code) => {
+  const startTime = Date.now();
+  const attemptSeconds = [];
+  list.mockImplementation(async () => {
+    attemptSeconds.push((Date.now() - startTime) / 1000);
+    throw new CloudError(code, 'Injected failure');
+  });
+  await requestSync(device);
+  await jest.advanceTimersByTimeAsync(1_200_000);
+
+  expect(attemptSeconds).toEqual([0, 2, 6, 14, 30, 62, 126, 254, 510, 810, 1110]);
+});
+
+it('makes no request before Retry-After has elapsed', async () => {
+  list.mockRejectedValueOnce(new CloudError('rateLimited', 'Injected failure', 60_000));
+  await requestSync(device);
+  await writeEntry();
+  await requestSync(device);
+  await jest.advanceTimersByTimeAsync(59_999);
+  expect(list).toHaveBeenCalledTimes(1);
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(store.files.size).toBe(2);
+});
+
+it('clears the token after a 401, and uploads the queue after reconnecting', async () => {
+  list.mockRejectedValueOnce(new CloudError('unauthorized', 'Injected failure'));
+  await writeEntry();
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  expect(device.cloud.auth.accountId).toBeNull();
+  expect(useSyncStatus.getState()).toMatchObject({ isConnected: false, failure: 'unauthorized' });
+
+  await connectSync(device, async () => false);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(store.files.size).toBe(2);
+});
+
+it('makes no request after deleting the data of this device', async () => {
+  await writeEntry();
+  await deleteAllData(device, 'device');
+  await writeEntry();
+  device.events.emit('foregrounded');
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(list).not.toHaveBeenCalled();
+  expect(device.cloud.auth.accountId).toBeNull();
+  expect(store.files.size).toBe(1);
+});
+
+it('erases an upload that was in flight when cloud deletion started', async () => {
+  let deletion;
+  jest.spyOn(device.cloud.store, 'put').mockImplementationOnce(async (uploads) => {
+    deletion = deleteAllData(device, 'deviceAndCloud');
+    await jest.advanceTimersByTimeAsync(100);
+    return store.put(uploads);
+  });
+  await writeEntry();
+  await requestSync(device);
+  await deletion;
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(listDirectories()).toEqual(['erasures']);
+  expect(await readPreviews(device)).toEqual([]);
+  // A device that connects after the erasure is not asked about it.
+  await syncDevices(await createDevice(store));
+});
+
+it('keeps the journal and pauses when cloud deletion is interrupted', async () => {
+  jest
+    .spyOn(device.cloud.store, 'delete')
+    .mockImplementationOnce(store.delete)
+    .mockRejectedValueOnce(new CloudError('unreachable', 'Injected failure'));
+  await expect(deleteAllData(device, 'deviceAndCloud')).rejects.toThrow(CloudError);
+  await writeEntry();
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  expect(useSyncStatus.getState().failure).toBe('cloudErased');
+  expect(listDirectories()).toEqual(['erasures']);
+
+  await uploadAfterCloudErasure(device);
+  expect(listDirectories()).toEqual(['entries', 'entries', 'erasures']);
+});

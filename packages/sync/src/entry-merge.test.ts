@@ -1,0 +1,67 @@
+import { buildEntry } from '@test/support/test-context';
+import { createEntryTombstone } from '@weft/domain';
+import fc from 'fast-check';
+
+import { createEntryBase, mergeEntries } from './entry-merge';
+
+const buildPhoto = (id) => ({ id, width: 4, height: 3, createdAt: 0 });
+const original = buildEntry({ body: 'Original', threadIds: ['a'], photos: [buildPhoto('p')], updatedAt: 0 });
+const base = createEntryBase(original);
+const buildVersion = (updatedAt, changes) => ({ ...original, updatedAt, ...changes });
+
+const versionArbitrary = fc
+  .record({
+    updatedAt: fc.nat(2),
+    body: fc.constantFrom('Original', 'First', 'Second'),
+    moodScore: fc.constantFrom(null, 3),
+    threadIds: fc.subarray(['a', 'b', 'c']),
+    photos: fc.subarray(['p', 'q', 'r']).map((ids) => ids.map(buildPhoto)),
+    state: fc.constantFrom('live', 'live', 'deleted', 'purged'),
+  })
+  .map(({ state, ...changes }) => {
+    const version = { ...original, ...changes, deletedAt: state === 'live' ? null : 1 };
+    return state === 'purged' ? createEntryTombstone(version) : version;
+  });
+
+it('is commutative and keeps the new body and photos of each live version in a live entry', () => {
+  fc.assert(
+    fc.property(versionArbitrary, versionArbitrary, fc.constantFrom(base, null), (first, second, mergeBase) => {
+      const result = mergeEntries(first, second, mergeBase);
+      expect(mergeEntries(second, first, mergeBase)).toEqual(result);
+
+      const listContent = (entry) => (entry?.deletedAt === null ? [entry.body, ...entry.photos] : []);
+      // A user who deleted a version has seen its content.
+      const deletedVersions = [first, second].flatMap((version) => (version.deletedAt === null ? [] : { ...version, deletedAt: null }));
+      expect([original, ...deletedVersions, ...Object.values(result)].flatMap(listContent)).toEqual(
+        expect.arrayContaining([first, second].flatMap(listContent)),
+      );
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+it('combines changes to different fields without a conflict copy', () => {
+  const earlier = buildVersion(1, { body: 'Edited', threadIds: ['a', 'b'] });
+  const later = buildVersion(2, { moodScore: 5, threadIds: [], photos: [buildPhoto('q')] });
+
+  expect(mergeEntries(earlier, later, base)).toEqual({
+    entry: { ...later, body: 'Edited', threadIds: ['b'] },
+    conflictCopy: null,
+  });
+});
+
+it.each([base, null])('keeps the earlier of two bodies as a conflict copy (%#)', (mergeBase) => {
+  expect(mergeEntries(buildVersion(1, { body: 'Earlier' }), buildVersion(2, { body: 'Later' }), mergeBase)).toMatchObject({
+    entry: { body: 'Later' },
+    conflictCopy: { body: 'Earlier', conflictSourceId: original.id },
+  });
+});
+
+it('finds no conflict between equal bodies without a base', () => {
+  expect(mergeEntries(original, buildVersion(5, {}))).toEqual({ entry: buildVersion(5, {}), conflictCopy: null });
+});
+
+it('does not revive a purged entry that the other side only tagged', () => {
+  const tombstone = createEntryTombstone(buildVersion(1, { deletedAt: 1 }));
+  expect(mergeEntries(tombstone, buildVersion(0, { threadIds: ['b'] }), base)).toEqual({ entry: tombstone, conflictCopy: null });
+});
