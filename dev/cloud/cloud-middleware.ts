@@ -45,8 +45,8 @@ async function executeCall(store: CloudStore, call: CloudCall): Promise<unknown>
 }
 
 /** Serves the fake cloud storage from `<rootDirectory>/<namespace>/<account>`. */
-export function createCloudMiddleware(rootDirectory = CLOUD_DIRECTORY) {
-  const getStore = memoize(createDirectoryCloudStore);
+export function createCloudMiddleware(rootDirectory = CLOUD_DIRECTORY, pageSize = 2000) {
+  const getStore = memoize((directory: string) => createDirectoryCloudStore(directory, pageSize));
 
   async function handleRequest(request: IncomingMessage, query: string | undefined) {
     const { account, fault } = parametersSchema.parse(

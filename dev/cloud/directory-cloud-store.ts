@@ -3,14 +3,13 @@ import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs';
 import { dirname, join, sep } from 'node:path';
 
-const PAGE_SIZE = 100;
-const MAX_CURSOR_COUNT = 200;
+const MAX_CURSOR_COUNT = 50;
 
 /**
  * A CloudStore on the files in `directory`, which can also be edited by hand. Synchronous calls make
  * each method atomic. Cursors are snapshots in memory, so a restart of the server resets them.
  */
-export function createDirectoryCloudStore(directory: string): CloudStore {
+export function createDirectoryCloudStore(directory: string, pageSize: number): CloudStore {
   const snapshots = new Map<string | null, Map<string, string>>();
 
   function readMetadata(path: string): CloudChange {
@@ -54,7 +53,7 @@ export function createDirectoryCloudStore(directory: string): CloudStore {
       const allChanges = [...new Set([...snapshot.keys(), ...listPaths()])]
         .map(readMetadata)
         .filter(({ path, revision }) => revision !== (snapshot.get(path) ?? null));
-      const changes = allChanges.slice(0, PAGE_SIZE);
+      const changes = allChanges.slice(0, pageSize);
       for (const { path, revision } of changes) {
         if (revision === null) snapshot.delete(path);
         else snapshot.set(path, revision);
@@ -62,7 +61,7 @@ export function createDirectoryCloudStore(directory: string): CloudStore {
       return {
         changes,
         cursor: saveSnapshot(snapshot),
-        hasMore: allChanges.length > PAGE_SIZE,
+        hasMore: allChanges.length > pageSize,
         isReset,
       };
     },

@@ -57,6 +57,7 @@ export async function deleteRemotePhotos(
 ): Promise<void> {
   for (const { id, remoteRevision } of photos) {
     await run.cloudStore.delete(getFilePath('photo', id), remoteRevision);
-    await run.runTransaction((transaction) => transaction.untrackPhoto(id));
+    // The photo stays tracked, because an upload that timed out can still be stored later.
+    await run.runTransaction((transaction) => transaction.saveTrackedFiles([createSyncedFile('photo', id, null)]));
   }
 }

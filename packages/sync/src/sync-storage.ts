@@ -77,11 +77,10 @@ export interface SyncTransaction {
 
   /** Records that an entry has referred to the photos, and that their local files are unchecked. */
   trackPhotos(ids: Ids): Promise<void>;
-  untrackPhoto(id: string): Promise<void>;
   /** Returns the photos that cloud storage lacks, of `entryIds` or, when null, of all entries. */
   listPhotosToUpload(entryIds: Ids | null, excludedIds: Ids, limit: number): Promise<string[]>;
   listPhotosToDownload(limit: number): Promise<string[]>;
-  /** Returns the tracked remote photos that no entry refers to. */
+  /** Returns the tracked remote photos that no entry, even one in a newer format, can refer to. */
   listObsoletePhotos(limit: number): Promise<Pick<ListedFile, 'id' | 'remoteRevision'>[]>;
   isPhotoReferenced(id: string): Promise<boolean>;
 }

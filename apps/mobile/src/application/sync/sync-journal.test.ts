@@ -129,6 +129,16 @@ it('leaves no content of a purged entry in cloud storage or on another device', 
   }
 });
 
+it('deletes a removed photo again when a timed-out upload of it is stored late', async () => {
+  const { bytes } = store.files.get(photoPath);
+  await editEntry(phone, entry.id, { photos: [] });
+  await syncDevices(phone);
+  store.writeFile(photoPath, bytes);
+  await syncDevices(phone);
+
+  expect([...store.files.keys()]).toEqual([entryPath]);
+});
+
 it('counts a photo as pending until it has been downloaded', async () => {
   tablet.cloud.store.get = (path) => (path === photoPath ? Promise.reject(NETWORK_ERROR) : store.get(path));
   expect(await syncJournal(tablet)).toMatchObject({ failure: 'unreachable' });

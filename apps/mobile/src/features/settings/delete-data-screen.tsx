@@ -1,5 +1,5 @@
 import { CloudError } from '@weft/domain';
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { useAction } from '@/application/query-hooks';
@@ -48,6 +48,7 @@ function UnsyncedEntriesWarning() {
 }
 
 export function DeleteDataScreen() {
+  const navigation = useNavigation();
   const isConnected = useIsSyncConnected();
   const [selectedScope, setSelectedScope] = useState<ErasureScope>('device');
   const [confirmation, setConfirmation] = useState('');
@@ -58,7 +59,9 @@ export function DeleteDataScreen() {
     erasure.mutate(scope, {
       onSuccess() {
         showToast('All data deleted');
-        router.dismissTo('/');
+        // Remounts the first screen, so that no list keeps the layout of the erased journal.
+        const routes = [{ name: navigation.getState()?.routeNames[0] }];
+        navigation.dispatch({ type: 'RESET', payload: { routes } });
       },
     });
   }

@@ -47,7 +47,7 @@ function VersionComparison({ copy, original }: Conflict) {
 
   return (
     <Screen
-      header={<NavigationHeader title="Compare versions" />}
+      header={<NavigationHeader title="Compare" />}
       footer={
         <Button
           label={original ? 'Keep both' : 'Keep this entry'}

@@ -56,7 +56,7 @@ export function SyncIntroduction() {
         <ListRow
           icon="refresh"
           title="Write anywhere"
-          subtitle="Changes made offline sync when you’re back"
+          subtitle="Offline changes catch up by themselves"
         />
       </ListGroup>
     </>

@@ -34,15 +34,14 @@ export function SyncStatusCard() {
           </Text>
           <Text colour="textSecondary">{message}</Text>
         </Column>
-        {isRunning && peakPendingCount >= MIN_PROGRESS_COUNT && (
+        {isRunning && peakPendingCount >= MIN_PROGRESS_COUNT ? (
           <Column gap="sm">
             <ProgressBar label="Sync progress" fraction={completedCount / peakPendingCount} />
             <Text variant="caption" colour="textSecondary">
               {formatNumber(completedCount)} of {formatNumber(peakPendingCount)} synced
             </Text>
           </Column>
-        )}
-        {failure === 'cloudErased' ? (
+        ) : failure === 'cloudErased' ? (
           <ErasureChoices />
         ) : (
           <Button label="Sync now" icon="refresh" isBusy={isRunning} onPress={sync.mutate} />

@@ -1,6 +1,7 @@
 import { countWords, type Entry, resolveMood } from '@weft/domain';
 import { radius } from '@weft/tokens';
 import type { ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
 
 import { Card } from '@/shared/components/card';
 import { Column, Row } from '@/shared/components/layout';
@@ -47,9 +48,7 @@ export function VersionCard({ title, entry, otherBody, action }: VersionCardProp
         </Row>
         <Text variant="entry" selectable>
           {prefix}
-          <Text variant="entry" style={styles.difference}>
-            {difference}
-          </Text>
+          <NativeText style={styles.difference}>{difference}</NativeText>
           {suffix}
         </Text>
         {entry.photos.length > 0 && (

@@ -11,7 +11,7 @@ import { createCloudMiddleware } from '../../../../../dev/cloud/cloud-middleware
 
 async function startFakeCloud() {
   const directory = mkdtempSync(join(tmpdir(), 'weft-cloud-'));
-  const server = await startLoopbackServer(createCloudMiddleware(directory));
+  const server = await startLoopbackServer(createCloudMiddleware(directory, 100));
   let currentFault = 'none';
   return {
     store: createCloudClient({ origin: server.url, getAccountId: async () => 'personal', getFault: () => currentFault }),

@@ -13,7 +13,7 @@ type FileRow = typeof syncFiles.$inferInsert;
 const hasChanged = sql`${syncFiles.remoteRevision} is not ${syncFiles.syncedRevision}`;
 export const needsDownload = and(hasChanged, isNotNull(syncFiles.remoteRevision));
 
-export const isFileAmong = (type: FileType, ids: readonly string[]) =>
+const isFileAmong = (type: FileType, ids: readonly string[]) =>
   and(eq(syncFiles.type, type), isOneOf(syncFiles.id, ids));
 
 /** Inserts `rows`. Of an existing row, replaces only `columns`. */

@@ -4,7 +4,7 @@ import type { Executor } from './database';
 import { photos } from './schema/journal-schema';
 import { syncFiles } from './schema/sync-schema';
 import { isOneOf } from './sql-expressions';
-import { isFileAmong, needsDownload, upsertFiles } from './sync-file-repository';
+import { needsDownload, upsertFiles } from './sync-file-repository';
 
 const isPhotoFile = eq(syncFiles.type, 'photo');
 const isFileOfPhoto = and(isPhotoFile, eq(syncFiles.id, photos.id));
@@ -22,10 +22,6 @@ export function trackPhotos(executor: Executor, photoIds: readonly string[]): Pr
     photoIds.map((id) => ({ type: 'photo', id, wasReferenced: true, syncedRevision: null })),
     ['wasReferenced', 'syncedRevision'],
   );
-}
-
-export async function untrackPhoto(executor: Executor, photoId: string): Promise<void> {
-  await executor.delete(syncFiles).where(isFileAmong('photo', [photoId]));
 }
 
 export async function isPhotoReferenced(executor: Executor, photoId: string): Promise<boolean> {
@@ -74,6 +70,7 @@ export async function listObsoletePhotos(executor: Executor, limit: number) {
         eq(syncFiles.wasReferenced, true),
         isNotNull(syncFiles.remoteRevision),
         not(isReferencedPhoto),
+        sql`not exists (select 1 from sync_files where problem = 'newerFormat')`,
       ),
     )
     .limit(limit);

@@ -47,7 +47,6 @@ export async function openSyncTransaction(
     listThreadRecords: bindExecutor(records.listThreadRecords),
     storeIncomingThreads: bindExecutor(records.storeIncomingThreads),
     trackPhotos: bindExecutor(photos.trackPhotos),
-    untrackPhoto: bindExecutor(photos.untrackPhoto),
     listPhotosToUpload: bindExecutor(photos.listPhotosToUpload),
     listPhotosToDownload: bindExecutor(photos.listPhotosToDownload),
     listObsoletePhotos: bindExecutor(photos.listObsoletePhotos),
