@@ -21,7 +21,10 @@ it.each([
     const response = await fetch(`${server.url}${CLOUD_ROUTE}?account=${account}&fault=none`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', [NAMESPACE_HEADER]: namespace },
-      body: JSON.stringify({ method: 'put', uploads: [{ path, bytes: '', expectedRevision: null, modifiedAt: 0 }] }),
+      body: JSON.stringify({
+        method: 'put',
+        uploads: [{ path, bytes: '', expectedRevision: null, modifiedAt: 0 }],
+      }),
     });
 
     expect(response.status).toBe(expectedStatus);

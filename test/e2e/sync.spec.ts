@@ -35,7 +35,10 @@ test('acceptance 8: entries created, edited and deleted offline sync after recon
   context,
   tablet,
 }) => {
-  await openSyncedJournal(app, buildJournal([{ body: 'To edit' }, { body: 'To delete' }], { Pottery: [0] }));
+  await openSyncedJournal(
+    app,
+    buildJournal([{ body: 'To edit' }, { body: 'To delete' }], { Pottery: [0] }),
+  );
   await openSyncedJournal(tablet);
   await expect(tablet.getRows()).toHaveCount(2);
 
@@ -61,11 +64,18 @@ test('acceptance 8: entries created, edited and deleted offline sync after recon
   await expectSyncStatus(app, 'Up to date');
   await tablet.configure({});
   await expect(getRow(tablet, 'Edited offline')).toContainText('Pottery');
-  await expect(getRow(tablet, 'Created offline').locator('img')).toHaveJSProperty('naturalWidth', 1536);
+  await expect(getRow(tablet, 'Created offline').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1536,
+  );
   await expect(tablet.getRows()).toHaveCount(2);
 });
 
-test('a version that arrives during editing leaves the text alone and becomes a conflict copy', async ({ app, page, tablet }) => {
+test('a version that arrives during editing leaves the text alone and becomes a conflict copy', async ({
+  app,
+  page,
+  tablet,
+}) => {
   await openSyncedJournal(app, buildJournal([{ body: 'Original' }]));
   await openSyncedJournal(tablet);
   await startEditing(app, 'Original', 'Typed on the phone');
@@ -82,13 +92,18 @@ test('a version that arrives during editing leaves the text alone and becomes a 
   await expect(getRow(app, 'conflict copy')).toContainText('Typed on the tablet');
   await getRow(app, 'conflict copy').click();
   await app.pressButton(/^This is a conflict copy/);
-  await expect(page.getByRole('group', { name: 'Current entry' })).toContainText('Typed on the phone');
+  await expect(page.getByRole('group', { name: 'Current entry' })).toContainText(
+    'Typed on the phone',
+  );
   await app.pressButton('Keep only the copy');
   await expect(app.getRows()).toHaveText([/Typed on the tablet/]);
   await expect(getRow(app, 'conflict copy')).toHaveCount(0);
 });
 
-test('faults are explained, and another account receives nothing before confirmation', async ({ app, cloud }) => {
+test('faults are explained, and another account receives nothing before confirmation', async ({
+  app,
+  cloud,
+}) => {
   await app.openJournal(buildJournal([{}]), { cloudFault: 'quota' });
   await openSyncScreen(app);
   await app.pressButton('Connect Dropbox');
@@ -113,7 +128,9 @@ test('faults are explained, and another account receives nothing before confirma
   expect(cloud.listFiles('work/entries')).toHaveLength(1);
 });
 
-test('deleting the data of this device warns, signs out and leaves cloud storage', async ({ app }) => {
+test('deleting the data of this device warns, signs out and leaves cloud storage', async ({
+  app,
+}) => {
   await openSyncedJournal(app, buildJournal([{ body: 'Synced entry' }]));
   await app.configure({ connectivity: 'offline' });
   await app.writeEntry('Only here');
@@ -130,7 +147,12 @@ test('deleting the data of this device warns, signs out and leaves cloud storage
   await expect(app.getRows()).toHaveText([/Synced entry/]);
 });
 
-test('after a cloud deletion, another device asks before uploading or deleting', async ({ app, cloud, page, tablet }) => {
+test('after a cloud deletion, another device asks before uploading or deleting', async ({
+  app,
+  cloud,
+  page,
+  tablet,
+}) => {
   await openSyncedJournal(app, buildJournal([{}], { Pottery: [0] }));
   await openSyncedJournal(tablet);
   await app.pressButton('Settings');

@@ -17,7 +17,10 @@ const createUnion = (tag, ...nestedTags) => ({
 });
 const createFailure = (...tags) => createUnion('failure', ...tags);
 
-const pathSchema = z.string().startsWith('/').transform((path) => path.slice(1).toLowerCase());
+const pathSchema = z
+  .string()
+  .startsWith('/')
+  .transform((path) => path.slice(1).toLowerCase());
 const revisionSchema = z.string().regex(/^[0-9a-f]{9,}$/);
 const cursorSchema = z.strictObject({ session_id: z.string(), offset: z.int() });
 const commitSchema = z.strictObject({
@@ -44,20 +47,28 @@ function createMetadata({ path, revision, modifiedAt }) {
 export function createFileRoutes(storage, limits) {
   const sessions = new Map();
   const getMetadata = (path) => createMetadata({ path, ...storage.files.get(path) });
-  const listPathsUnder = (path) => [...storage.files.keys()].filter((key) => key.startsWith(`${path}/`));
+  const listPathsUnder = (path) =>
+    [...storage.files.keys()].filter((key) => key.startsWith(`${path}/`));
 
   async function listPage(cursor) {
     const page = await storage.list(cursor);
     if (cursor !== null && page.isReset) throw new RouteError(createUnion('reset'));
-    const folders = cursor === null ? [{ '.tag': 'folder', name: 'entries', path_lower: '/entries' }] : [];
-    return { entries: [...folders, ...page.changes.map(createMetadata)], cursor: page.cursor, has_more: page.hasMore };
+    const folders =
+      cursor === null ? [{ '.tag': 'folder', name: 'entries', path_lower: '/entries' }] : [];
+    return {
+      entries: [...folders, ...page.changes.map(createMetadata)],
+      cursor: page.cursor,
+      has_more: page.hasMore,
+    };
   }
 
   /** Returns the tags of a WriteError, or null on success. */
   async function commitFile({ path, mode, client_modified }, bytes) {
     if (limits.isQuotaExceeded) return ['insufficient_space'];
     const modifiedAt = Date.parse(client_modified);
-    const [{ status }] = await storage.put([{ path, bytes, expectedRevision: mode.update ?? null, modifiedAt }]);
+    const [{ status }] = await storage.put([
+      { path, bytes, expectedRevision: mode.update ?? null, modifiedAt },
+    ]);
     return status === 'conflict' ? ['conflict', 'file'] : null;
   }
 
@@ -73,15 +84,27 @@ export function createFileRoutes(storage, limits) {
     if (lookupError) return createFailure('lookup_failed', lookupError);
     if (limits.isNamespaceLocked) return createFailure('too_many_write_operations');
     const errorTags = await commitFile(commit, sessions.get(cursor.session_id).bytes);
-    return errorTags ? createFailure('path', ...errorTags) : { ...getMetadata(commit.path), '.tag': 'success' };
+    return errorTags
+      ? createFailure('path', ...errorTags)
+      : { ...getMetadata(commit.path), '.tag': 'success' };
   }
 
   return {
     list_folder: {
       style: 'rpc',
-      schema: z.strictObject({ path: pathSchema.or(z.literal('')), recursive: z.literal(true), limit: z.int().min(1).max(2000) }),
+      schema: z.strictObject({
+        path: pathSchema.or(z.literal('')),
+        recursive: z.literal(true),
+        limit: z.int().min(1).max(2000),
+      }),
       handle: ({ path }) =>
-        path === '' ? listPage(null) : { entries: listPathsUnder(path).slice(0, 2).map(getMetadata), cursor: path, has_more: true },
+        path === ''
+          ? listPage(null)
+          : {
+              entries: listPathsUnder(path).slice(0, 2).map(getMetadata),
+              cursor: path,
+              has_more: true,
+            },
     },
     'list_folder/continue': {
       style: 'rpc',
@@ -102,7 +125,11 @@ export function createFileRoutes(storage, limits) {
       async handle(commit, body) {
         const errorTags = await commitFile(commit, body);
         if (!errorTags) return getMetadata(commit.path);
-        throw new RouteError({ '.tag': 'path', reason: createUnion(...errorTags), upload_session_id: 'id' });
+        throw new RouteError({
+          '.tag': 'path',
+          reason: createUnion(...errorTags),
+          upload_session_id: 'id',
+        });
       },
     },
     delete_v2: {
@@ -111,7 +138,8 @@ export function createFileRoutes(storage, limits) {
       async handle({ path, parent_rev }) {
         const fileCount = storage.files.has(path) ? 1 : listPathsUnder(path).length;
         if (fileCount === 0) throw new RouteError(createUnion('path_lookup', 'not_found'));
-        if (fileCount > limits.maxDeletedFileCount) throw new RouteError(createUnion('too_many_files'));
+        if (fileCount > limits.maxDeletedFileCount)
+          throw new RouteError(createUnion('too_many_files'));
         if (parent_rev && parent_rev !== storage.files.get(path)?.revision) {
           throw new RouteError(createUnion('path_write', 'conflict', 'file'));
         }
@@ -123,7 +151,10 @@ export function createFileRoutes(storage, limits) {
       style: 'rpc',
       schema: z.strictObject({ num_sessions: z.int().min(1).max(1000) }),
       handle({ num_sessions: length }) {
-        const ids = Array.from({ length }, () => `pid_upload_session:${randomBytes(25).toString('hex')}`);
+        const ids = Array.from(
+          { length },
+          () => `pid_upload_session:${randomBytes(25).toString('hex')}`,
+        );
         for (const id of ids) sessions.set(id, { bytes: Buffer.alloc(0), isClosed: false });
         return { session_ids: ids };
       },
@@ -131,7 +162,9 @@ export function createFileRoutes(storage, limits) {
     'upload_session/append_batch': {
       style: 'upload',
       schema: z.strictObject({
-        entries: z.array(z.strictObject({ cursor: cursorSchema, length: z.int(), close: z.boolean() })).max(500),
+        entries: z
+          .array(z.strictObject({ cursor: cursorSchema, length: z.int(), close: z.boolean() }))
+          .max(500),
       }),
       handle(argument, body) {
         let offset = 0;
@@ -149,7 +182,9 @@ export function createFileRoutes(storage, limits) {
     },
     'upload_session/finish_batch_v2': {
       style: 'rpc',
-      schema: z.strictObject({ entries: z.array(z.strictObject({ cursor: cursorSchema, commit: commitSchema })).max(1000) }),
+      schema: z.strictObject({
+        entries: z.array(z.strictObject({ cursor: cursorSchema, commit: commitSchema })).max(1000),
+      }),
       handle: async ({ entries }) => ({ entries: await Promise.all(entries.map(finishSession)) }),
     },
   };

@@ -9,11 +9,20 @@ import { createFileRoutes, RouteError } from './dropbox-routes';
 import { createMemoryCloudStore } from './memory-cloud-store';
 
 const APP_KEY = 'test-app-key';
-const AUTHORIZATION = { code: 'code', codeVerifier: 'verifier', redirectUri: 'weft://oauth/dropbox' };
-const CONTENT_TYPES = { rpc: 'application/json', upload: 'application/octet-stream', download: undefined };
+const AUTHORIZATION = {
+  code: 'code',
+  codeVerifier: 'verifier',
+  redirectUri: 'weft://oauth/dropbox',
+};
+const CONTENT_TYPES = {
+  rpc: 'application/json',
+  upload: 'application/octet-stream',
+  download: undefined,
+};
 
 const createJsonReply = (status, value) => ({ status, body: JSON.stringify(value) });
-const createErrorReply = (status, error) => createJsonReply(status, { error_summary: `${error['.tag']}/...`, error });
+const createErrorReply = (status, error) =>
+  createJsonReply(status, { error_summary: `${error['.tag']}/...`, error });
 
 /** Starts Dropbox's API and content hosts on the loopback interface, under /api and /content. */
 export async function startDropboxServer({ pageSize = 100 } = {}) {
@@ -38,11 +47,15 @@ export async function startDropboxServer({ pageSize = 100 } = {}) {
     const refreshToken = form.refresh_token ?? randomUUID();
     refreshTokens.add(refreshToken);
     accessTokens.set(tokens.access_token, refreshToken);
-    return createJsonReply(200, { ...tokens, ...(isSignIn && { refresh_token: refreshToken, account_id: 'dbid:test' }) });
+    return createJsonReply(200, {
+      ...tokens,
+      ...(isSignIn && { refresh_token: refreshToken, account_id: 'dbid:test' }),
+    });
   }
 
   async function createReply({ url, headers }, body) {
-    if (url === '/api/oauth2/token') return issueToken(Object.fromEntries(new URLSearchParams(String(body))));
+    if (url === '/api/oauth2/token')
+      return issueToken(Object.fromEntries(new URLSearchParams(String(body))));
     const accessToken = headers.authorization?.replace('Bearer ', '');
     if (!refreshTokens.has(accessTokens.get(accessToken))) {
       return createErrorReply(401, { '.tag': 'expired_access_token' });
@@ -54,13 +67,20 @@ export async function startDropboxServer({ pageSize = 100 } = {}) {
 
     const [, host, routeName] = url.match(/^\/(api|content)\/2\/files\/(.+)$/);
     const { style, schema, handle } = routes[routeName];
-    if ((host === 'api') !== (style === 'rpc') || headers['content-type'] !== CONTENT_TYPES[style]) {
+    if (
+      (host === 'api') !== (style === 'rpc') ||
+      headers['content-type'] !== CONTENT_TYPES[style]
+    ) {
       throw new Error(`Wrong host or Content-Type for ${routeName}`);
     }
     const argument = schema.parse(JSON.parse(style === 'rpc' ? body : headers['dropbox-api-arg']));
     const result = await handle(argument, body);
     if (style !== 'download') return createJsonReply(200, result);
-    return { status: 200, headers: { 'Dropbox-API-Result': JSON.stringify(result.metadata) }, body: result.bytes };
+    return {
+      status: 200,
+      headers: { 'Dropbox-API-Result': JSON.stringify(result.metadata) },
+      body: result.bytes,
+    };
   }
 
   const { url, close } = await startLoopbackServer(async (request, response) => {
@@ -69,7 +89,9 @@ export async function startDropboxServer({ pageSize = 100 } = {}) {
     const reply =
       (await server.interceptRequest(request)) ??
       (await createReply(request, body).catch((error) =>
-        error instanceof RouteError ? createErrorReply(409, error.union) : { status: 400, body: String(error) },
+        error instanceof RouteError
+          ? createErrorReply(409, error.union)
+          : { status: 400, body: String(error) },
       ));
     response.writeHead(reply.status, reply.headers).end(reply.body);
   });

@@ -4,7 +4,13 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import { buildJournal, expect, TODAY } from '../support/app-driver';
-import { connectCloud, expectSyncStatus, isolateCloud, openSyncedJournal, openSyncScreen } from '../support/sync-driver';
+import {
+  connectCloud,
+  expectSyncStatus,
+  isolateCloud,
+  openSyncedJournal,
+  openSyncScreen,
+} from '../support/sync-driver';
 import { openSample } from './screen-setup';
 
 function writeCloudFile(cloud, type, id, content) {
@@ -36,7 +42,10 @@ export default {
     await app.openJournal(buildJournal(Array(280).fill({})));
     await openSyncScreen(app);
     // Leaves the requests after the first batch unanswered.
-    await app.page.route(/__cloud/, (route) => cloud.listFiles('personal/entries').length > 1 || route.continue());
+    await app.page.route(
+      /__cloud/,
+      (route) => cloud.listFiles('personal/entries').length > 1 || route.continue(),
+    );
     await app.pressButton('Connect Dropbox');
     await expect(app.getText(/^80 changes/)).toBeVisible();
   },
@@ -48,7 +57,10 @@ export default {
   async 'sync-conflict'(app) {
     const cloud = await isolateCloud(app.page);
     const copy = createConflictCopy(buildVersion('The rim is lopsided, but it’s mine.', 4));
-    for (const entry of [buildVersion('Priya says the blue will run, and I hope it does.', 5), copy]) {
+    for (const entry of [
+      buildVersion('Priya says the blue will run, and I hope it does.', 5),
+      copy,
+    ]) {
       writeCloudFile(cloud, 'entry', entry.id, serializeEntry(entry));
     }
     await openSyncedJournal(app);

@@ -20,7 +20,10 @@ export async function isolateCloud(page) {
 
 /** Adds `cloud`, and `tablet`: a second browser profile with the same cloud storage. */
 export const test = appTest.extend({
-  cloud: [async ({ page }, provideFixture) => provideFixture(await isolateCloud(page)), { auto: true }],
+  cloud: [
+    async ({ page }, provideFixture) => provideFixture(await isolateCloud(page)),
+    { auto: true },
+  ],
   async tablet({ browser, cloud }, provideFixture) {
     const context = await browser.newContext({ extraHTTPHeaders: cloud.headers });
     await provideFixture(createAppDriver(await context.newPage()));

@@ -5,7 +5,12 @@ import fc from 'fast-check';
 import { createEntryBase, mergeEntries } from './entry-merge';
 
 const buildPhoto = (id) => ({ id, width: 4, height: 3, createdAt: 0 });
-const original = buildEntry({ body: 'Original', threadIds: ['a'], photos: [buildPhoto('p')], updatedAt: 0 });
+const original = buildEntry({
+  body: 'Original',
+  threadIds: ['a'],
+  photos: [buildPhoto('p')],
+  updatedAt: 0,
+});
 const base = createEntryBase(original);
 const buildVersion = (updatedAt, changes) => ({ ...original, updatedAt, ...changes });
 
@@ -25,17 +30,25 @@ const versionArbitrary = fc
 
 it('is commutative and keeps the new body and photos of each live version in a live entry', () => {
   fc.assert(
-    fc.property(versionArbitrary, versionArbitrary, fc.constantFrom(base, null), (first, second, mergeBase) => {
-      const result = mergeEntries(first, second, mergeBase);
-      expect(mergeEntries(second, first, mergeBase)).toEqual(result);
+    fc.property(
+      versionArbitrary,
+      versionArbitrary,
+      fc.constantFrom(base, null),
+      (first, second, mergeBase) => {
+        const result = mergeEntries(first, second, mergeBase);
+        expect(mergeEntries(second, first, mergeBase)).toEqual(result);
 
-      const listContent = (entry) => (entry?.deletedAt === null ? [entry.body, ...entry.photos] : []);
-      // A user who deleted a version has seen its content.
-      const deletedVersions = [first, second].flatMap((version) => (version.deletedAt === null ? [] : { ...version, deletedAt: null }));
-      expect([original, ...deletedVersions, ...Object.values(result)].flatMap(listContent)).toEqual(
-        expect.arrayContaining([first, second].flatMap(listContent)),
-      );
-    }),
+        const listContent = (entry) =>
+          entry?.deletedAt === null ? [entry.body, ...entry.photos] : [];
+        // A user who deleted a version has seen its content.
+        const deletedVersions = [first, second].flatMap((version) =>
+          version.deletedAt === null ? [] : { ...version, deletedAt: null },
+        );
+        expect(
+          [original, ...deletedVersions, ...Object.values(result)].flatMap(listContent),
+        ).toEqual(expect.arrayContaining([first, second].flatMap(listContent)));
+      },
+    ),
     { numRuns: 1000 },
   );
 });
@@ -51,17 +64,29 @@ it('combines changes to different fields without a conflict copy', () => {
 });
 
 it.each([base, null])('keeps the earlier of two bodies as a conflict copy (%#)', (mergeBase) => {
-  expect(mergeEntries(buildVersion(1, { body: 'Earlier' }), buildVersion(2, { body: 'Later' }), mergeBase)).toMatchObject({
+  expect(
+    mergeEntries(
+      buildVersion(1, { body: 'Earlier' }),
+      buildVersion(2, { body: 'Later' }),
+      mergeBase,
+    ),
+  ).toMatchObject({
     entry: { body: 'Later' },
     conflictCopy: { body: 'Earlier', conflictSourceId: original.id },
   });
 });
 
 it('finds no conflict between equal bodies without a base', () => {
-  expect(mergeEntries(original, buildVersion(5, {}))).toEqual({ entry: buildVersion(5, {}), conflictCopy: null });
+  expect(mergeEntries(original, buildVersion(5, {}))).toEqual({
+    entry: buildVersion(5, {}),
+    conflictCopy: null,
+  });
 });
 
 it('does not revive a purged entry that the other side only tagged', () => {
   const tombstone = createEntryTombstone(buildVersion(1, { deletedAt: 1 }));
-  expect(mergeEntries(tombstone, buildVersion(0, { threadIds: ['b'] }), base)).toEqual({ entry: tombstone, conflictCopy: null });
+  expect(mergeEntries(tombstone, buildVersion(0, { threadIds: ['b'] }), base)).toEqual({
+    entry: tombstone,
+    conflictCopy: null,
+  });
 });

@@ -58,6 +58,8 @@ export async function deleteRemotePhotos(
   for (const { id, remoteRevision } of photos) {
     await run.cloudStore.delete(getFilePath('photo', id), remoteRevision);
     // The photo stays tracked, because an upload that timed out can still be stored later.
-    await run.runTransaction((transaction) => transaction.saveTrackedFiles([createSyncedFile('photo', id, null)]));
+    await run.runTransaction((transaction) =>
+      transaction.saveTrackedFiles([createSyncedFile('photo', id, null)]),
+    );
   }
 }

@@ -6,10 +6,13 @@ import { parseEntry, parseFilePath, parseThread, serializeEntry } from './record
 
 const FIXTURE_DIRECTORY = 'test/fixtures/formats/sync-v1';
 const entry = buildEntry();
-const encodeRecord = (overrides) => Buffer.from(JSON.stringify({ formatVersion: 1, ...entry, ...overrides }));
+const encodeRecord = (overrides) =>
+  Buffer.from(JSON.stringify({ formatVersion: 1, ...entry, ...overrides }));
 
 it('opens every field of the version 1 fixtures', () => {
-  const paths = readdirSync(FIXTURE_DIRECTORY, { recursive: true }).filter((path) => path.endsWith('.json'));
+  const paths = readdirSync(FIXTURE_DIRECTORY, { recursive: true }).filter((path) =>
+    path.endsWith('.json'),
+  );
   expect(paths).toHaveLength(3);
 
   for (const path of paths) {
@@ -23,7 +26,10 @@ it('opens every field of the version 1 fixtures', () => {
 it('round-trips any body', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (body) => {
-      expect(parseEntry(serializeEntry({ ...entry, body }), entry.id).value).toEqual({ ...entry, body });
+      expect(parseEntry(serializeEntry({ ...entry, body }), entry.id).value).toEqual({
+        ...entry,
+        body,
+      });
     }),
   );
 });
@@ -32,7 +38,11 @@ it.each([
   ['truncated JSON', encodeRecord({}).subarray(0, 40), 'corrupt'],
   ['invalid UTF-8', Buffer.from(String(encodeRecord({ body: 'é' })), 'latin1'), 'corrupt'],
   ['another id', encodeRecord({ id: buildEntry().id }), 'corrupt'],
-  ['a path as photo id', encodeRecord({ photos: [{ id: '../file', width: 1, height: 1, createdAt: 0 }] }), 'corrupt'],
+  [
+    'a path as photo id',
+    encodeRecord({ photos: [{ id: '../file', width: 1, height: 1, createdAt: 0 }] }),
+    'corrupt',
+  ],
   ['the largest updatedAt', encodeRecord({ updatedAt: Number.MAX_SAFE_INTEGER }), 'corrupt'],
   ['formatVersion 2', encodeRecord({ formatVersion: 2 }), 'newerFormat'],
   ['a byte order mark', Buffer.from(`\ufeff${encodeRecord({})}`), 'valid'],

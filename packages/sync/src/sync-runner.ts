@@ -32,6 +32,7 @@ async function exchangeChanges(run: SyncRun): Promise<SyncOutcome> {
     // A write directly follows a listing, so that it cannot miss an erasure or a photo's new owner.
     if (sendBatch && downloadCount === 0) {
       await sendBatch();
+      run.onProgress();
       sendBatch = await selectBatch(run);
     }
     // Local changes take priority over photo downloads, which can last for hours.

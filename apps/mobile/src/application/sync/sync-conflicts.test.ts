@@ -1,12 +1,23 @@
 import { createMemoryCloudStore } from '@test/fakes/memory-cloud-store';
 import { createDevice, editEntry, readJournal, syncDevices } from '@test/support/sync-devices';
-import { buildEntry, buildThreadInput, readEntry, readPreviews, storeEntries } from '@test/support/test-context';
+import {
+  buildEntry,
+  buildThreadInput,
+  readEntry,
+  readPreviews,
+  storeEntries,
+} from '@test/support/test-context';
 import { CloudError, DAY_MS } from '@weft/domain';
 
 import { listThreads, saveThread } from '@/infrastructure/database/thread-repository';
 
 import { loadDraft } from '../entries/draft-use-cases';
-import { deleteEntry, purgeEntries, purgeExpiredEntries, saveEntry } from '../entries/entry-use-cases';
+import {
+  deleteEntry,
+  purgeEntries,
+  purgeExpiredEntries,
+  saveEntry,
+} from '../entries/entry-use-cases';
 import { createThread, deleteThread, updateThread } from '../threads/thread-use-cases';
 import { resolveConflict } from './conflict-use-cases';
 import { syncJournal } from './sync-journal';
@@ -112,7 +123,9 @@ it('merges threads of the same name with their tags, also those of a third devic
   await syncDevices(laptop);
 
   await expectBodies(['Original', 'Other']);
-  expect(await phone.database.read(listThreads)).toMatchObject([{ id: oldestThread.id, emoji: '💼' }]);
+  expect(await phone.database.read(listThreads)).toMatchObject([
+    { id: oldestThread.id, emoji: '💼' },
+  ]);
   expect(await readPreviews(phone, { threadId: oldestThread.id })).toHaveLength(2);
 });
 
@@ -143,22 +156,31 @@ it('removes the tags of a deleted thread from cloud storage', async () => {
   await deleteThread(phone, thread.id);
   await syncDevices(phone);
 
-  expect(JSON.parse(Buffer.from(store.files.get(`entries/${entry.id}.json`).bytes)).threadIds).toEqual([]);
+  expect(
+    JSON.parse(Buffer.from(store.files.get(`entries/${entry.id}.json`).bytes)).threadIds,
+  ).toEqual([]);
 });
 
 it.each([
   ['original', ['Later'], ['Earlier']],
   ['copy', ['Earlier'], ['Later']],
   ['both', ['Earlier', 'Later'], []],
-])('applies the choice %s on every device', async (choice, expectedBodies, expectedDeletedBodies) => {
-  await editEntry(phone, entry.id, { body: 'Earlier' });
-  await editEntry(tablet, entry.id, { body: 'Later' });
-  await expectBodies(['Earlier', 'Later']);
-  const copy = (await readPreviews(phone)).find(({ conflictSourceId }) => conflictSourceId);
-  await resolveConflict(phone, { copyId: copy.id, choice });
+])(
+  'applies the choice %s on every device',
+  async (choice, expectedBodies, expectedDeletedBodies) => {
+    await editEntry(phone, entry.id, { body: 'Earlier' });
+    await editEntry(tablet, entry.id, { body: 'Later' });
+    await expectBodies(['Earlier', 'Later']);
+    const copy = (await readPreviews(phone)).find(({ conflictSourceId }) => conflictSourceId);
+    await resolveConflict(phone, { copyId: copy.id, choice });
 
-  await expectBodies(expectedBodies);
-  const { entries } = await readJournal(tablet);
-  expect(entries.filter(({ deletedAt }) => deletedAt).map(({ body }) => body)).toEqual(expectedDeletedBodies);
-  expect((await readPreviews(tablet)).filter(({ conflictSourceId }) => conflictSourceId)).toEqual([]);
-});
+    await expectBodies(expectedBodies);
+    const { entries } = await readJournal(tablet);
+    expect(entries.filter(({ deletedAt }) => deletedAt).map(({ body }) => body)).toEqual(
+      expectedDeletedBodies,
+    );
+    expect((await readPreviews(tablet)).filter(({ conflictSourceId }) => conflictSourceId)).toEqual(
+      [],
+    );
+  },
+);

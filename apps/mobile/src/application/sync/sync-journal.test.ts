@@ -1,12 +1,21 @@
 import { createMemoryCloudStore } from '@test/fakes/memory-cloud-store';
-import { connectDevice, createDevice, editEntry, readJournal, syncDevices } from '@test/support/sync-devices';
+import {
+  connectDevice,
+  createDevice,
+  editEntry,
+  readJournal,
+  syncDevices,
+} from '@test/support/sync-devices';
 import { buildEntry, readEntry, readPreviews, storeEntries } from '@test/support/test-context';
 import { addCalendarDays, CloudError, getPhotoPath } from '@weft/domain';
 import { getFilePath } from '@weft/sync';
 import { range } from 'es-toolkit';
 
 import { syncFiles } from '@/infrastructure/database/schema/sync-schema';
-import { countPendingChanges, countUnsyncedEntries } from '@/infrastructure/database/sync-state-repository';
+import {
+  countPendingChanges,
+  countUnsyncedEntries,
+} from '@/infrastructure/database/sync-state-repository';
 
 import { deleteEntry, purgeEntries } from '../entries/entry-use-cases';
 import { eraseDeviceData } from '../erase-device-data';
@@ -105,12 +114,18 @@ it.each([
   await syncDevices(phone, tablet);
 
   expect(String(store.files.get(entryPath).bytes)).toBe(text);
-  expect(await phone.database.read(countPendingChanges)).toMatchObject({ ...expectedCounts, recordUploadCount: 1 });
+  expect(await phone.database.read(countPendingChanges)).toMatchObject({
+    ...expectedCounts,
+    recordUploadCount: 1,
+  });
   expect(await readPreviews(tablet)).toMatchObject([{ excerpt: 'Other' }]);
 
   store.writeFile(entryPath, bytes);
   await syncDevices(phone, tablet);
-  expect((await readPreviews(tablet)).map(({ excerpt }) => excerpt).sort()).toEqual(['Edited', 'Other']);
+  expect((await readPreviews(tablet)).map(({ excerpt }) => excerpt).sort()).toEqual([
+    'Edited',
+    'Other',
+  ]);
 });
 
 it('leaves no content of a purged entry in cloud storage or on another device', async () => {
@@ -140,7 +155,8 @@ it('deletes a removed photo again when a timed-out upload of it is stored late',
 });
 
 it('counts a photo as pending until it has been downloaded', async () => {
-  tablet.cloud.store.get = (path) => (path === photoPath ? Promise.reject(NETWORK_ERROR) : store.get(path));
+  tablet.cloud.store.get = (path) =>
+    path === photoPath ? Promise.reject(NETWORK_ERROR) : store.get(path);
   expect(await syncJournal(tablet)).toMatchObject({ failure: 'unreachable' });
   expect(await tablet.database.read(countPendingChanges)).toMatchObject({ downloadCount: 1 });
 
@@ -151,7 +167,8 @@ it('counts a photo as pending until it has been downloaded', async () => {
 
 it('downloads entries and photos although the quota is exceeded', async () => {
   await storeEntries(tablet, [buildEntry()]);
-  tablet.cloud.store.put = () => Promise.reject(new CloudError('quotaExceeded', 'Injected failure'));
+  tablet.cloud.store.put = () =>
+    Promise.reject(new CloudError('quotaExceeded', 'Injected failure'));
 
   expect(await syncJournal(tablet)).toMatchObject({ failure: 'quotaExceeded' });
   expect(tablet.fileStore.files.has(photoPath)).toBe(true);
@@ -168,7 +185,10 @@ it('ends a run in which an upload always conflicts, and keeps it queued', async 
 
 it('resumes a first upload without storing a record twice', async () => {
   await storeEntries(phone, buildDailyEntries(250));
-  jest.spyOn(phone.cloud.store, 'put').mockImplementationOnce(store.put).mockRejectedValueOnce(NETWORK_ERROR);
+  jest
+    .spyOn(phone.cloud.store, 'put')
+    .mockImplementationOnce(store.put)
+    .mockRejectedValueOnce(NETWORK_ERROR);
   await syncJournal(phone);
   expect(await phone.database.read(countUnsyncedEntries)).toBe(50);
 
@@ -180,7 +200,8 @@ it('downloads newest first and resumes without fetching a record twice', async (
   await storeEntries(phone, buildDailyEntries(120));
   await syncDevices(phone);
   let remainingCount = 60;
-  tablet.cloud.store.get = (path) => (remainingCount-- > 0 ? store.get(path) : Promise.reject(NETWORK_ERROR));
+  tablet.cloud.store.get = (path) =>
+    remainingCount-- > 0 ? store.get(path) : Promise.reject(NETWORK_ERROR);
   const invalidateQueries = jest.spyOn(tablet.queryClient, 'invalidateQueries');
   await syncJournal(tablet);
   expect(await readPreviews(tablet)).toEqual((await readPreviews(phone)).slice(0, 60));
@@ -191,15 +212,18 @@ it('downloads newest first and resumes without fetching a record twice', async (
   expect(calls.filter((method) => method === 'get')).toHaveLength(store.files.size - 60);
 });
 
-it.each(['entries', 'photos'])('writes nothing after an erasure during a download from %s', async (directory) => {
-  tablet.cloud.store.get = async (path) => {
-    if (path.startsWith(directory)) await eraseDeviceData(tablet);
-    return store.get(path);
-  };
-  await syncJournal(tablet);
+it.each(['entries', 'photos'])(
+  'writes nothing after an erasure during a download from %s',
+  async (directory) => {
+    tablet.cloud.store.get = async (path) => {
+      if (path.startsWith(directory)) await eraseDeviceData(tablet);
+      return store.get(path);
+    };
+    await syncJournal(tablet);
 
-  expect(await syncJournal(tablet)).toBeNull();
-  expect(await readJournal(tablet)).toEqual({ entries: [], threads: [] });
-  expect(await tablet.database.read((executor) => executor.$count(syncFiles))).toBe(0);
-  expect(tablet.fileStore.files.size).toBe(0);
-});
+    expect(await syncJournal(tablet)).toBeNull();
+    expect(await readJournal(tablet)).toEqual({ entries: [], threads: [] });
+    expect(await tablet.database.read((executor) => executor.$count(syncFiles))).toBe(0);
+    expect(tablet.fileStore.files.size).toBe(0);
+  },
+);

@@ -19,7 +19,9 @@ beforeEach(async () => {
   jest.useFakeTimers();
   useSyncStatus.setState(useSyncStatus.getInitialState());
   store = createMemoryCloudStore();
-  device = await createDevice(store, { networkMonitor: { subscribe: (listener) => (reportConnectivity = listener) } });
+  device = await createDevice(store, {
+    networkMonitor: { subscribe: (listener) => (reportConnectivity = listener) },
+  });
   await storeEntries(device, [buildEntry()]);
   await startSync(device);
   list = jest.spyOn(device.cloud.store, 'list');

@@ -14,7 +14,11 @@ async function startFakeCloud() {
   const server = await startLoopbackServer(createCloudMiddleware(directory, 100));
   let currentFault = 'none';
   return {
-    store: createCloudClient({ origin: server.url, getAccountId: async () => 'personal', getFault: () => currentFault }),
+    store: createCloudClient({
+      origin: server.url,
+      getAccountId: async () => 'personal',
+      getFault: () => currentFault,
+    }),
     injectFault: (fault) => (currentFault = fault),
     close() {
       server.close();
@@ -60,23 +64,31 @@ describe.each([
     expect(await store.get(PATH)).toBeNull();
   });
 
-  it.each([[[0]], [[700_000]], [[10, 0, 262_144, 300_000]]])('round-trips files of %j bytes', async (sizes) => {
-    const uploads = sizes.map((size) => buildUpload(`photos/${size}.jpg`, randomBytes(size)));
-    const results = await store.put(uploads);
+  it.each([[[0]], [[700_000]], [[10, 0, 262_144, 300_000]]])(
+    'round-trips files of %j bytes',
+    async (sizes) => {
+      const uploads = sizes.map((size) => buildUpload(`photos/${size}.jpg`, randomBytes(size)));
+      const results = await store.put(uploads);
 
-    for (const [index, { path, bytes }] of uploads.entries()) {
-      const file = await store.get(path);
-      expect(bytes.equals(file.bytes)).toBe(true);
-      expect(results[index]).toEqual({ status: 'stored', revision: file.revision });
-    }
-  });
+      for (const [index, { path, bytes }] of uploads.entries()) {
+        const file = await store.get(path);
+        expect(bytes.equals(file.bytes)).toBe(true);
+        expect(results[index]).toEqual({ status: 'stored', revision: file.revision });
+      }
+    },
+  );
 
   it('replaces a file only at the expected revision', async () => {
     const [{ revision }] = await store.put([buildUpload(PATH, 'first')]);
     expect(await store.put([buildUpload(PATH, 'first')])).toEqual([{ status: 'conflict' }]);
-    expect(await store.put([buildUpload(PATH, 'second', revision)])).toMatchObject([{ status: 'stored' }]);
+    expect(await store.put([buildUpload(PATH, 'second', revision)])).toMatchObject([
+      { status: 'stored' },
+    ]);
 
-    const results = await store.put([buildUpload(PATH, 'third', revision), buildUpload('entries/other.json')]);
+    const results = await store.put([
+      buildUpload(PATH, 'third', revision),
+      buildUpload('entries/other.json'),
+    ]);
     expect(results).toMatchObject([{ status: 'conflict' }, { status: 'stored' }]);
     expect(await readText(PATH)).toBe('second');
   });
@@ -89,7 +101,9 @@ describe.each([
 
     await store.delete(PATH, second.revision);
     await store.delete(PATH, second.revision);
-    expect(await store.put([buildUpload(PATH, 'third', second.revision)])).toEqual([{ status: 'conflict' }]);
+    expect(await store.put([buildUpload(PATH, 'third', second.revision)])).toEqual([
+      { status: 'conflict' },
+    ]);
     expect(await store.get(PATH)).toBeNull();
   });
 
@@ -113,7 +127,9 @@ describe.each([
       { isReset: true, hasMore: true },
       { isReset: false, hasMore: false },
     ]);
-    expect([...firstPage.changes, ...secondPage.changes].map(({ path }) => path).sort()).toEqual(paths.sort());
+    expect([...firstPage.changes, ...secondPage.changes].map(({ path }) => path).sort()).toEqual(
+      paths.sort(),
+    );
 
     const [{ revision }] = await store.put([buildUpload(PATH)]);
     const { changes, cursor } = await store.list(secondPage.cursor);
@@ -134,7 +150,9 @@ describe.each([
   ])('maps the fault %s to %j', async (fault, expectedError) => {
     cloud.injectFault(fault);
     await expect(store.put([buildUpload(PATH)])).rejects.toMatchObject(expectedError);
-    await expect(store.put([buildUpload(PATH), buildUpload('other')])).rejects.toMatchObject(expectedError);
+    await expect(store.put([buildUpload(PATH), buildUpload('other')])).rejects.toMatchObject(
+      expectedError,
+    );
   });
 
   it('maps a dropped connection to unreachable', async () => {

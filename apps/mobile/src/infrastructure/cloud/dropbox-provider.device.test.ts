@@ -7,16 +7,23 @@ import { redirectSystemPath } from '@/features/sync/sign-in-redirect';
 import { createDropboxProvider } from './dropbox-provider';
 import { sendRequest } from './http-client';
 
-jest.mock('./http-client', () => ({ ...jest.requireActual('./http-client'), sendRequest: jest.fn() }));
+jest.mock('./http-client', () => ({
+  ...jest.requireActual('./http-client'),
+  sendRequest: jest.fn(),
+}));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-secure-store', () => ({ WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly', setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly',
+  setItemAsync: jest.fn(),
+}));
 jest.mock('expo-crypto', () => {
   const crypto = jest.requireActual('node:crypto');
   return {
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64' },
     getRandomValues: (array) => crypto.randomFillSync(array),
-    digestStringAsync: async (algorithm, text, { encoding }) => crypto.createHash(algorithm).update(text).digest(encoding),
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      crypto.createHash(algorithm).update(text).digest(encoding),
   };
 });
 
@@ -61,7 +68,9 @@ it('signs in with PKCE and stores no access token', async () => {
     '{"accountId":"dbid:1","refreshToken":"refresh"}',
     { keychainAccessible: 'thisDeviceOnly' },
   );
-  expect(redirectSystemPath({ path: `${exchange.redirect_uri}?code=secret`, initial: false })).toBeNull();
+  expect(
+    redirectSystemPath({ path: `${exchange.redirect_uri}?code=secret`, initial: false }),
+  ).toBeNull();
   expect(redirectSystemPath({ path: 'weft://entry/new', initial: false })).toBe('weft://entry/new');
 });
 
@@ -70,6 +79,8 @@ it('returns null when the user denies access', async () => {
 });
 
 it('rejects a redirect with another state', async () => {
-  await expect(signInWithRedirect(() => 'code=secret&state=other')).rejects.toMatchObject({ code: 'rejected' });
+  await expect(signInWithRedirect(() => 'code=secret&state=other')).rejects.toMatchObject({
+    code: 'rejected',
+  });
   expect(sendRequest).not.toHaveBeenCalled();
 });

@@ -15,7 +15,12 @@ afterEach(() => server.close());
 
 const isTokenRequest = ({ url }) => url.endsWith('oauth2/token');
 const buildUploads = (count) =>
-  range(count).map((index) => ({ path: `entries/${index}`, bytes: new Uint8Array(1), expectedRevision: null, modifiedAt: 0 }));
+  range(count).map((index) => ({
+    path: `entries/${index}`,
+    bytes: new Uint8Array(1),
+    expectedRevision: null,
+    modifiedAt: 0,
+  }));
 
 it('renews an expired access token once for concurrent requests', async () => {
   server.accessTokens.clear();
@@ -30,14 +35,18 @@ it('rejects with unauthorized when the refresh token was revoked', async () => {
   await expect(store.list(null)).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
-it.each([200, 400, 503])('recovers after the token route returns HTML with status %i', async (status) => {
-  server.accessTokens.clear();
-  server.interceptRequest = (request) => (isTokenRequest(request) ? { status, body: '<html>' } : undefined);
-  await expect(store.list(null)).rejects.toMatchObject({ code: 'serverError' });
+it.each([200, 400, 503])(
+  'recovers after the token route returns HTML with status %i',
+  async (status) => {
+    server.accessTokens.clear();
+    server.interceptRequest = (request) =>
+      isTokenRequest(request) ? { status, body: '<html>' } : undefined;
+    await expect(store.list(null)).rejects.toMatchObject({ code: 'serverError' });
 
-  server.interceptRequest = () => undefined;
-  expect((await store.list(null)).changes).toEqual([]);
-});
+    server.interceptRequest = () => undefined;
+    expect((await store.list(null)).changes).toEqual([]);
+  },
+);
 
 it('clears the credentials and requests their revocation on sign-out', async () => {
   const revocation = new Promise((resolve) => {
