@@ -14,6 +14,8 @@ import { RecoveryScreen } from '@/features/navigation/recovery-screen';
 import { AppLockGate } from '@/features/privacy';
 import { type PlatformBindings, PlatformContext } from '@/shared/platform-context';
 
+import { routeContext } from './route-context';
+
 export type StartupState =
   | { status: 'loading' }
   | { status: 'ready'; context: AppContext }
@@ -24,8 +26,6 @@ interface AppRootProps {
   startup: StartupState;
   onRetry(): void;
 }
-
-const routes = require.context('../../app');
 
 export function AppRoot({ startup, platformBindings, onRetry }: AppRootProps) {
   useEffect(() => {
@@ -69,7 +69,7 @@ function JournalRoot({ context }: { context: AppContext }) {
     <AppContextProvider value={context}>
       <QueryClientProvider client={context.queryClient}>
         <AppLockGate>
-          <ExpoRoot context={routes} />
+          <ExpoRoot context={routeContext} />
         </AppLockGate>
       </QueryClientProvider>
     </AppContextProvider>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useAppContext } from '@/application/app-context';
 import { updatePreferences, usePreferences } from '@/application/preferences-store';
+import { useIsSyncConnected } from '@/application/sync/sync-status-store';
 import { Banner } from '@/shared/components/banner';
 import { ListGroup, ListRow } from '@/shared/components/list-group';
 import { Sheet } from '@/shared/components/sheet';
@@ -15,7 +16,8 @@ export function StorageChoiceCard({ entryCount }: { entryCount: number }) {
   const context = useAppContext();
   const hasChosen = usePreferences(({ systemBackupEnabled }) => systemBackupEnabled !== null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (hasChosen || entryCount < MIN_ENTRY_COUNT) return null;
+  const isSyncConnected = useIsSyncConnected();
+  if (hasChosen || isSyncConnected || entryCount < MIN_ENTRY_COUNT) return null;
 
   function openSync() {
     setIsSheetOpen(false);

@@ -1,6 +1,6 @@
 import { buildExcerpt } from '@weft/domain';
 import { spacing } from '@weft/tokens';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useEntry } from '@/application/entries/entry-queries';
 import type { CandidateEntry } from '@/application/model/suggestion-queries';
@@ -21,8 +21,15 @@ function useCandidateExcerpt({ id, entryDate, evidence }: CandidateEntry) {
       .map(({ text }) => text)
       .join(''),
     caption: formatDate(entryDate, 'dayMonthYear'),
-    children: <HighlightedExcerpt text={body} ranges={evidence} />,
+    children: body ? <HighlightedExcerpt text={body} ranges={evidence} /> : <ExcerptSkeleton />,
   };
+}
+
+function ExcerptSkeleton() {
+  const backgroundColor = useAppearance().colours.surfaceMuted;
+  return (
+    <View role="progressbar" aria-label="Loading" style={[styles.skeleton, { backgroundColor }]} />
+  );
 }
 
 export function CandidateCitation({ candidate }: { candidate: CandidateEntry }) {
@@ -63,5 +70,6 @@ export function CandidateCheckbox({ candidate, isSelected, onPress }: CandidateC
 }
 
 const styles = StyleSheet.create({
+  skeleton: { height: 38, marginVertical: spacing.xs, borderRadius: spacing.sm },
   row: { minHeight: 84, flexDirection: 'row', gap: spacing.md, paddingVertical: 10 },
 });

@@ -1,0 +1,91 @@
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+const PREBUILD_TIMEOUT_MS = 180_000;
+
+const workspaceDirectory = mkdtempSync(join(tmpdir(), 'weft-prebuild-'));
+const projectDirectory = join(workspaceDirectory, 'mobile');
+const readProjectFile = (path) => readFileSync(join(projectDirectory, path), 'utf8');
+
+// expo prebuild rewrites package.json, so it runs on a copy.
+beforeAll(() => {
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
+    cpSync(join(__dirname, name), join(projectDirectory, name), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(workspaceDirectory, 'node_modules'));
+  execFileSync('npx', ['expo', 'prebuild', '--no-install'], {
+    cwd: projectDirectory,
+    stdio: 'pipe',
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}, PREBUILD_TIMEOUT_MS);
+
+afterAll(() => rmSync(workspaceDirectory, { recursive: true }));
+
+it('Info.plist has our own purpose string for each permission of a release build', () => {
+  const purposeStrings = Object.entries(plist.parse(readProjectFile('ios/Weft/Info.plist'))).filter(
+    ([key]) => key.endsWith('UsageDescription'),
+  );
+  const ownText = expect.stringMatching(/^Weft /);
+  expect(Object.fromEntries(purposeStrings)).toEqual({
+    NSCameraUsageDescription: ownText,
+    NSFaceIDUsageDescription: ownText,
+    NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher/),
+    NSMicrophoneUsageDescription: ownText,
+    NSPhotoLibraryUsageDescription: ownText,
+    NSSpeechRecognitionUsageDescription: ownText,
+  });
+  expect(readProjectFile('ios/Weft.xcodeproj/project.pbxproj')).toContain(
+    'Strip Local Network Keys for Release',
+  );
+});
+
+it('the iOS privacy manifest declares only unlinked crash data', () => {
+  expect(plist.parse(readProjectFile('ios/Weft/PrivacyInfo.xcprivacy'))).toMatchObject({
+    NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: [
+      {
+        NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeCrashData',
+        NSPrivacyCollectedDataTypeLinked: false,
+      },
+    ],
+  });
+});
+
+it('AndroidManifest.xml requests only the permissions in use and disables cloud backup', async () => {
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
+  );
+  const listPermissions = (toolsNode) =>
+    manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] === toolsNode)
+      .map(({ $ }) => $['android:name'].split('.').pop());
+  expect(listPermissions(undefined).sort()).toEqual([
+    'INTERNET',
+    'RECORD_AUDIO',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+  ]);
+  expect(listPermissions('remove')).toContain('READ_MEDIA_IMAGES');
+  expect(manifest.application[0].$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  });
+  expect(readProjectFile('android/app/src/main/res/xml/data_extraction_rules.xml')).toContain(
+    '<cloud-backup>',
+  );
+});
+
+it('Android release builds remove Log.d, to which the speech library passes transcripts', () => {
+  expect(readProjectFile('android/gradle.properties')).toContain(
+    'android.enableMinifyInReleaseBuilds=true',
+  );
+  expect(readProjectFile('android/app/build.gradle')).toContain('proguard-android-optimize.txt');
+  expect(readProjectFile('android/app/proguard-rules.pro')).toMatch(
+    /-assumenosideeffects class android\.util\.Log \{.* d\(/,
+  );
+});

@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createFakeLocalModel } from '@test/fakes/fake-local-model';
+import { createLibsqlDriver } from '@test/fakes/libsql-driver';
+import {
+  buildEntry,
+  buildThreadInput,
+  createTestContext,
+  storeEntries,
+} from '@test/support/test-context';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { writeDraftFile } from './entries/draft-files';
+import { createDraft } from './entries/draft-use-cases';
+import { deleteEntry, purgeEntries } from './entries/entry-use-cases';
+import { eraseDeviceData } from './erase-device-data';
+import { openModelJournal } from './model/model-runner';
+import { generateDueSummaries } from './model/summary-use-cases';
+import { storePhoto } from './photos/photo-files';
+import { useEntitlement } from './subscription/entitlement-store';
+import { createThread } from './threads/thread-use-cases';
+
+const CANARY = 'zqcanary';
+
+let directory;
+let context;
+let entry;
+
+/** Returns the names of the database files, stored files and preferences that contain CANARY. */
+async function findCanary() {
+  const contents = [
+    ...readdirSync(directory).map((fileName) => [
+      fileName,
+      readFileSync(join(directory, fileName)),
+    ]),
+    ...context.fileStore.files,
+    ...(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
+  ];
+  return contents
+    .filter(([, content]) => Buffer.from(content).includes(CANARY))
+    .map(([name]) => name);
+}
+
+beforeEach(async () => {
+  directory = mkdtempSync(join(tmpdir(), 'weft-erase-'));
+  context = await createTestContext({
+    sqlDriver: createLibsqlDriver(join(directory, 'weft.db')),
+    loadLocalModel: async () => createFakeLocalModel(),
+  });
+  useEntitlement.setState({ tier: 'pro' });
+  const entryDate = '2026-12-01';
+  entry = buildEntry({
+    entryDate,
+    body: `${CANARY} `.repeat(2_000),
+    photos: [await storePhoto(context, CANARY)],
+  });
+  await storeEntries(context, [entry, buildEntry({ entryDate }), buildEntry({ entryDate })]);
+  await (
+    await openModelJournal(context)
+  ).saveAnalyses([{ entryId: entry.id, updatedAt: entry.updatedAt, analysis: CANARY }]);
+  await generateDueSummaries(context);
+  expect(await findCanary()).toContain('weft.db-wal');
+});
+
+afterEach(() => rmSync(directory, { recursive: true }));
+
+it('eraseDeviceData leaves the canary in no database page, log, file or preference', async () => {
+  await createThread(context, buildThreadInput(CANARY));
+  await writeDraftFile(context.fileStore, { ...createDraft(context), body: CANARY });
+  for (const path of ['temporary/export.pdf', 'cache/original.jpg'])
+    await context.fileStore.writeBytes(path, Buffer.from(CANARY));
+  await eraseDeviceData(context);
+  expect(await findCanary()).toEqual([]);
+  expect(useEntitlement.getState().tier).toBe('pro');
+});
+
+it('purgeEntries leaves neither the content of the entry nor anything derived from it', async () => {
+  await deleteEntry(context, entry.id);
+  await purgeEntries(context, [entry.id]);
+  expect(await findCanary()).toEqual([]);
+});

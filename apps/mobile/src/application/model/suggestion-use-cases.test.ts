@@ -1,0 +1,135 @@
+import { createFakeLocalModel } from '@test/fakes/fake-local-model';
+import { expectAtomicOperation } from '@test/support/fault-injection';
+import {
+  buildEntry,
+  buildThreadInput,
+  createTestContext,
+  readPreviews,
+  storeEntries,
+} from '@test/support/test-context';
+import { addCalendarDays, DAY_MS } from '@weft/domain';
+
+import { listPendingSuggestions } from '@/infrastructure/database/suggestion-repository';
+import { listThreads } from '@/infrastructure/database/thread-repository';
+
+import { deleteEntry } from '../entries/entry-use-cases';
+import { eraseDeviceData } from '../erase-device-data';
+import { usePreferences } from '../preferences-store';
+import { useEntitlement } from '../subscription/entitlement-store';
+import { createThread } from '../threads/thread-use-cases';
+import { openModelJournal } from './model-runner';
+import { acceptSuggestion, discoverThreads, discoverThreadsIfDue } from './suggestion-use-cases';
+
+async function setUpJournal({ entryCount = 20, dayCount = 14, tier = 'pro', services = {} } = {}) {
+  useEntitlement.setState({ tier });
+  usePreferences.setState({ lastSuggestionRun: null });
+  const model = createFakeLocalModel();
+  const context = await createTestContext({ ...services, loadLocalModel: async () => model });
+  const entries = Array.from({ length: entryCount }, (_, index) =>
+    buildEntry({ entryDate: addCalendarDays('2027-01-01', index % dayCount) }),
+  );
+  await storeEntries(context, entries);
+  const entryIds = entries.slice(0, 4).map(({ id }) => id);
+  const threads = [
+    {
+      subjectKey: 'kayak',
+      name: 'Kayaking',
+      emoji: null,
+      matchedEntryIds: entryIds,
+      possibleEntryIds: [],
+      evidence: {},
+    },
+  ];
+  model.discoverThreads.mockResolvedValue(threads);
+  return { context, model, entries, entryIds, threads };
+}
+
+async function setUpSuggestion(services) {
+  const { context, entryIds } = await setUpJournal({ services });
+  await discoverThreads(context);
+  const [{ id: suggestionId }] = await context.database.read(listPendingSuggestions);
+  return {
+    context,
+    entryIds,
+    runAcceptance: () => acceptSuggestion(context, { suggestionId, entryIds, colour: '#38689A' }),
+  };
+}
+
+it.each([
+  [{ tier: 'trial' }, 1],
+  [{ tier: 'free' }, 0],
+  [{ entryCount: 19 }, 0],
+  [{ dayCount: 13 }, 0],
+])('with %j runs the model %i times', async (options, expectedRunCount) => {
+  const { context, model } = await setUpJournal(options);
+  await Promise.all([discoverThreads(context), discoverThreads(context)]);
+  expect(model.discoverThreads).toHaveBeenCalledTimes(expectedRunCount);
+});
+
+it('runs automatically at most every 7 days', async () => {
+  const { context, model } = await setUpJournal();
+  for (const [elapsedMs, expectedRunCount] of [
+    [0, 1],
+    [7 * DAY_MS - 1, 1],
+    [1, 2],
+  ]) {
+    context.clock.time += elapsedMs;
+    await discoverThreadsIfDue(context);
+    expect(model.discoverThreads).toHaveBeenCalledTimes(expectedRunCount);
+  }
+});
+
+it('stores nothing from a run during which the data was erased', async () => {
+  const { context, model, threads } = await setUpJournal();
+  model.discoverThreads.mockImplementation(() => eraseDeviceData(context).then(() => threads));
+  await discoverThreads(context);
+  expect(
+    await context.database.read((executor) => executor.values('select * from suggestions')),
+  ).toEqual([]);
+  expect(usePreferences.getState().lastSuggestionRun).toBeNull();
+});
+
+it('returns a cached analysis until its entry changes', async () => {
+  const {
+    context,
+    entries: [entry],
+  } = await setUpJournal();
+  const journal = await openModelJournal(context);
+  await journal.saveAnalyses([
+    { entryId: entry.id, updatedAt: entry.updatedAt, analysis: '["é"]' },
+  ]);
+  expect(await journal.readEntries([entry.id])).toMatchObject([{ cachedAnalysis: '["é"]' }]);
+  await storeEntries(context, [{ ...entry, body: 'Changed' }]);
+  expect(await journal.readEntries([entry.id])).toMatchObject([{ cachedAnalysis: null }]);
+});
+
+describe('acceptSuggestion', () => {
+  it('skips an entry that was deleted since discovery', async () => {
+    const { context, entryIds, runAcceptance } = await setUpSuggestion();
+    await deleteEntry(context, entryIds[0]);
+    expect(await runAcceptance()).toMatchObject({
+      taggedCount: 3,
+      thread: { source: 'suggestion' },
+    });
+  });
+
+  it('rejects a name that a thread has taken since discovery', async () => {
+    const { context, runAcceptance } = await setUpSuggestion();
+    await createThread(context, buildThreadInput('kayaking'));
+    expect(await context.database.read(listPendingSuggestions)).toEqual([]);
+    await expect(runAcceptance()).rejects.toMatchObject({ code: 'threadNameTaken' });
+  });
+
+  it('leaves the old or the new state when any step fails', () =>
+    expectAtomicOperation(async (services) => {
+      const { context, runAcceptance } = await setUpSuggestion(services);
+      return {
+        runOperation: runAcceptance,
+        readState: async () => ({
+          suggestionCount: (await context.database.read(listPendingSuggestions)).length,
+          threadCount: (await context.database.read(listThreads)).length,
+          tagCount: (await readPreviews(context)).flatMap(({ threadIds }) => threadIds).length,
+        }),
+      };
+    }));
+});

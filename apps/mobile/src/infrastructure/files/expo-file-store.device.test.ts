@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { expoFileStore } from './expo-file-store';
+
+const PATH = 'photos/a.jpg';
+
+beforeEach(() => expoFileStore.writeBytes(PATH, Uint8Array.of(1)));
+afterEach(() => jest.restoreAllMocks());
+
+it('keeps the previous content, and no partial file, when a write fails', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+    throw new Error('ENOSPC');
+  });
+  await expect(expoFileStore.writeBytes(PATH, Uint8Array.of(2))).rejects.toThrow('ENOSPC');
+  expect([...(await expoFileStore.readBytes(PATH))]).toEqual([1]);
+  expect(await expoFileStore.listFileNames('photos')).toEqual(['a.jpg']);
+});
+
+it('deletes a directory tree and ignores a missing path', async () => {
+  await expoFileStore.deletePath('photos');
+  await expoFileStore.deletePath('photos');
+  expect(await expoFileStore.readBytes(PATH)).toBeNull();
+});
+
+it('resolves a stored path after the container path has changed', async () => {
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(new Directory('file:///new-container/'));
+  expect(await expoFileStore.getUri(PATH)).toBe(`file:///new-container/${PATH}`);
+});

@@ -1,0 +1,97 @@
+import { ExpoSpeechRecognitionModule as speechModule } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+
+import { devicePrivacyModule } from '../../../modules/device-privacy';
+import { expoSpeechRecognizer } from './expo-speech-recognizer';
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'de', regionCode: 'AT' }],
+}));
+jest.mock('../../../modules/device-privacy', () => ({ devicePrivacyModule: {} }));
+jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
+
+const isAndroid = Platform.OS === 'android';
+
+function setUpDevice({
+  onDeviceLocales = ['en-US', 'de-DE', 'de-AT'],
+  status = 'granted',
+  apiLevel = 33,
+} = {}) {
+  const handlers = new Map();
+  const getPermission = async () => ({ status, granted: status === 'granted' });
+  const locales = ['en-US', 'de-DE', 'de-AT'];
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  devicePrivacyModule.supportsOnDeviceRecognition = async (locale) =>
+    onDeviceLocales.includes(locale);
+  Object.assign(speechModule, {
+    getSupportedLocales: async () => ({
+      locales,
+      installedLocales: isAndroid ? onDeviceLocales : locales,
+    }),
+    getMicrophonePermissionsAsync: getPermission,
+    requestMicrophonePermissionsAsync: jest.fn(getPermission),
+    androidTriggerOfflineModelDownload: jest.fn(),
+    start: jest.fn(),
+    addListener(name, handler) {
+      handlers.set(name, handler);
+      return { remove: () => handlers.delete(name) };
+    },
+  });
+  return { handlers, listener: { onTranscript: jest.fn(), onLevel: jest.fn(), onEnd: jest.fn() } };
+}
+
+it('recognizes the device locale on the device and joins the final results', async () => {
+  const { handlers, listener } = setUpDevice();
+  await expoSpeechRecognizer.startRecognition(listener);
+  expect(speechModule.start).toHaveBeenCalledWith(
+    expect.objectContaining({ lang: 'de-AT', requiresOnDeviceRecognition: true }),
+  );
+
+  for (const [transcript, isFinal] of [
+    ['Gut', false],
+    ['Guten Tag.', true],
+    [' Heute', false],
+  ]) {
+    handlers.get('result')({ results: [{ transcript }], isFinal });
+  }
+  handlers.get('error')({ error: 'audio-capture' });
+  handlers.get('end')();
+  expect(listener.onTranscript.mock.calls.flat()).toEqual([
+    'Gut',
+    'Guten Tag.',
+    'Guten Tag. Heute',
+  ]);
+  expect(listener.onEnd).toHaveBeenCalledWith(true);
+  expect(handlers.size).toBe(0);
+});
+
+it('neither prompts nor starts when only another language is recognized on the device', async () => {
+  const { listener } = setUpDevice({ onDeviceLocales: ['en-US'] });
+  expect(await expoSpeechRecognizer.startRecognition(listener)).toBe(
+    isAndroid ? 'languageMissing' : 'unsupported',
+  );
+  expect(speechModule.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
+  expect(speechModule.start).not.toHaveBeenCalled();
+});
+
+it('reports a denied microphone without starting', async () => {
+  const { listener } = setUpDevice({ status: 'denied' });
+  expect(await expoSpeechRecognizer.getAvailability()).toBe('denied');
+  expect(await expoSpeechRecognizer.startRecognition(listener)).toBe('denied');
+  expect(speechModule.start).not.toHaveBeenCalled();
+});
+
+if (isAndroid) {
+  it('is unsupported before Android 13', async () => {
+    const { listener } = setUpDevice({ apiLevel: 32 });
+    expect(await expoSpeechRecognizer.startRecognition(listener)).toBe('unsupported');
+  });
+
+  it('requests the offline model of the device locale', async () => {
+    setUpDevice({ onDeviceLocales: [] });
+    await expoSpeechRecognizer.requestLanguageDownload();
+    expect(speechModule.androidTriggerOfflineModelDownload).toHaveBeenCalledWith({
+      locale: 'de-AT',
+    });
+  });
+}
