@@ -3,6 +3,9 @@ import { execFileSync } from 'node:child_process';
 
 import { buildJournal, expect, test } from '../support/app-driver';
 import { captureExportedHtml, printHtml } from '../support/pdf-export';
+import { choosePhotos } from '../support/photo-helpers';
+
+const getPdfPath = () => test.info().outputPath('thread.pdf');
 
 async function openThread(app, entries, tier) {
   await app.openJournal(buildJournal(entries, { Pottery: range(entries.length) }), { tier });
@@ -12,7 +15,7 @@ async function openThread(app, entries, tier) {
 
 /** Returns the text of each page of the PDF that `startExport` produces. */
 async function exportPages({ page }, startExport) {
-  const path = test.info().outputPath('thread.pdf');
+  const path = getPdfPath();
   await printHtml(page.context(), await captureExportedHtml(page, startExport), path);
   return execFileSync('pdftotext', ['-layout', path, '-'], { encoding: 'utf8' })
     .split('\f')
@@ -54,8 +57,20 @@ test('the export resumes after a purchase and keeps long, marked-up and non-Lati
   for (const line of lines) expect(pages.at(-1).normalize('NFKC')).toContain(line);
 });
 
-test('an empty thread has nothing to export', async ({ app }) => {
+test('an empty thread has nothing to export until an entry with a photo is added', async ({
+  app,
+}) => {
   await openThread(app, [], 'pro');
   await app.pressButton('Export PDF');
   await expect(app.getText('Nothing to export yet')).toBeVisible();
+
+  await app.pressButton('Write in this thread');
+  await choosePhotos(app);
+  await app.pressButton('Save');
+  await expect(app.getRows()).toHaveCount(1);
+  await exportPages(app, () => app.pressButton('Export PDF'));
+  // 1050 by 1400 pixels at 300 to 339 per inch on both axes: over 4 inches high and undistorted.
+  expect(execFileSync('pdfimages', ['-list', getPdfPath()], { encoding: 'utf8' })).toMatch(
+    /image +1050 +1400 .* (3[0-3])\d +\1\d /,
+  );
 });

@@ -1,10 +1,5 @@
-import { buildJournal, expect } from '../support/app-driver';
+import { expect } from '../support/app-driver';
 import { openSample } from './screen-setup';
-
-async function openInsights(app, entries) {
-  await app.openJournal(buildJournal(entries), { tier: 'pro' });
-  await app.openTab('Insights');
-}
 
 export default {
   insights: (app) => openSample(app, '/insights', { tier: 'pro' }),
@@ -12,8 +7,10 @@ export default {
     await openSample(app, '/insights', { tier: 'pro' });
     await app.page.getByRole('img', { name: /^Days of January 2027/ }).scrollIntoViewIfNeeded();
   },
-  'insights-one-entry': (app) => openInsights(app, [{ moodScore: 5 }]),
-  'insights-empty': (app) => openInsights(app, []),
+  async 'insights-empty'(app) {
+    await app.openJournal(undefined, { tier: 'pro' });
+    await app.openTab('Insights');
+  },
   'insights-locked': (app) => openSample(app, '/insights'),
   paywall: (app) => openSample(app, '/paywall'),
   async 'paywall-pending'(app) {

@@ -26,7 +26,7 @@ export const DEFAULT_MOOD_PACK = definePack({ id: 'everyday', name: 'Everyday', 
 export const MOOD_PACKS: readonly MoodPack[] = [
   DEFAULT_MOOD_PACK,
   definePack({ id: 'feelings', name: 'Feelings', isPro: true }, [
-    ['miserable', 'Miserable', 1],
+    ['tearful', 'Tearful', 1],
     ['angry', 'Angry', 1],
     ['sad', 'Sad', 2],
     ['anxious', 'Anxious', 2],
@@ -55,10 +55,10 @@ export const MOOD_PACKS: readonly MoodPack[] = [
     ['fading', 'Fading', 2],
     ['sluggish', 'Sluggish', 2],
     ['resting', 'Resting', 3],
-    ['sheltered', 'Sheltered', 3],
+    ['quiet', 'Quiet', 3],
     ['growing', 'Growing', 4],
     ['rooted', 'Rooted', 4],
-    ['blooming', 'Blooming', 5],
+    ['thriving', 'Thriving', 5],
     ['fruitful', 'Fruitful', 5],
   ]),
 ];

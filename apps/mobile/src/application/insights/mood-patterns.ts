@@ -21,9 +21,9 @@ const MIN_RUNNER_UP_DIFFERENCE = 0.1;
 /** Higher than the usual 2, because the best of several groups is selected before it is tested. */
 const MIN_T_STATISTIC = 2.5;
 
-/** Returns null for a group without moods. */
+/** Rounds half up to one decimal place. Returns null for a group without moods. */
 export function calculateMeanScore({ entryCount, scoreSum }: ScoreSums): number | null {
-  return entryCount > 0 ? scoreSum / entryCount : null;
+  return entryCount > 0 ? Math.round((10 * scoreSum) / entryCount) / 10 : null;
 }
 
 function combineSums(groups: readonly ScoreSums[]): ScoreSums {

@@ -6,7 +6,7 @@ import {
   TEST_TIME,
 } from '@test/support/test-context';
 import { addCalendarDays, getWeekday } from '@weft/domain';
-import { mean } from 'es-toolkit';
+import { mean, round } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { createThread } from '../threads/thread-use-cases';
@@ -36,7 +36,7 @@ it('averages live entries with a mood by weekday, also before 1970', async () =>
         const scores = entries
           .filter(({ entryDate, deletedAt }) => !deletedAt && getWeekday(entryDate) === weekday)
           .flatMap(({ moodScore }) => moodScore ?? []);
-        expect(meanScore).toBe(scores.length > 0 ? mean(scores) : null);
+        expect(meanScore).toBe(scores.length > 0 ? round(mean(scores), 1) : null);
       }
     }),
     { numRuns: 20 },

@@ -10,6 +10,7 @@ import {
 import { attemptAsync, withTimeout } from 'es-toolkit';
 
 import { type AppContext, reportRejection } from '../app-context';
+import { runWithoutLocking } from '../app-lock';
 import { createPersistedStore } from '../persisted-store';
 
 export const BILLING_REQUEST_TIMEOUT_MS = 15_000;
@@ -67,7 +68,7 @@ export async function startEntitlementChecks(context: AppContext): Promise<void>
 // is numbered on arrival, so it supersedes the checks that began while the store's sheet was open.
 
 export async function purchaseSubscription(context: AppContext): Promise<PurchaseResult['status']> {
-  const result = await context.billing.purchase();
+  const result = await runWithoutLocking(() => context.billing.purchase());
   if (result.status === 'purchased')
     await cacheEntitlement(context, result.entitlement, ++latestSequenceNumber);
   return result.status;

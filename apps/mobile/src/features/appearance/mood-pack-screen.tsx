@@ -47,5 +47,5 @@ export function MoodPackScreen() {
 
 const styles = StyleSheet.create({
   moods: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -14 },
-  mood: { minWidth: '20%', alignItems: 'center' },
+  mood: { minWidth: '20%', paddingHorizontal: 2, alignItems: 'center' },
 });

@@ -26,7 +26,7 @@ export function YearCard({ firstEntryDate }: { firstEntryDate: CalendarDate }) {
   return (
     <InsightCard title="Your year in colour">
       <Row gap="xs" style={styles.toolbar}>
-        <Text variant="subheading" aria-live="polite" style={styles.period}>
+        <Text variant="bodyStrong" aria-live="polite" style={styles.period}>
           {[range.startDate, range.endDate]
             .map((date) => `${formatDate(date, 'shortMonth')}\u00a0${getYear(date)}`)
             .join(' – ')}

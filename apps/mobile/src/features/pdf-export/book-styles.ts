@@ -44,7 +44,7 @@ h1, h2 { font-weight: normal; }
 }
 @supports (-webkit-touch-callout: none) { .cover { min-height: 450pt; } }
 .cover header, .cover footer { padding: 0 26pt; }
-.cover h1 { font-size: ${scaleSize(32)}; line-height: 37pt; }
+.cover h1 { font-size: ${scaleSize(32)}; line-height: 37pt; text-wrap: balance; }
 .cover .imprint { color: ${threadColour}; letter-spacing: 1pt; text-transform: uppercase; }
 .cover .emoji { font-size: 28pt; line-height: 48pt; }
 .cover .description { margin-top: 8pt; color: ${textSecondary}; }

@@ -28,7 +28,7 @@ export const MOOD_GLYPHS: Record<string, MoodGlyph> = {
     fill: 'M10 18H22Q21 25 16 25T10 18Z',
   },
 
-  'feelings.miserable': {
+  'feelings.tearful': {
     stroke: 'M9.3 13.6Q12 14 13.6 11.6M22.7 13.6Q20 14 18.4 11.6',
     fill: 'M11.5 24.5Q12 19 16 19T20.5 24.5Q16 23 11.5 24.5ZM8.6 15.6l1.4 2.6a1.6 1.6 0 1 1-2.8 0ZM23.4 15.6l1.4 2.6a1.6 1.6 0 1 1-2.8 0Z',
   },
@@ -115,7 +115,7 @@ export const MOOD_GLYPHS: Record<string, MoodGlyph> = {
     stroke: 'M10.4 15.4C10.4 21 13 23.4 16 25C19 23.4 21.6 21 21.6 15.4M16 10q0-2 1.6-3.2',
     fill: 'M8.2 16Q8.2 9.4 16 9.4T23.8 16Z',
   },
-  'garden.sheltered': {
+  'garden.quiet': {
     stroke: 'M7.4 17.4a8.6 9.4 0 0 1 17.2 0ZM13.6 17.4l-.6 5a3 2.6 0 0 0 6 0l-.6-5',
     fill: drawCircle(12.2, 14, 1.2) + drawCircle(16, 11.6, 1.2) + drawCircle(19.8, 14, 1.2),
   },
@@ -127,7 +127,7 @@ export const MOOD_GLYPHS: Record<string, MoodGlyph> = {
     stroke:
       'M12.6 19.4H12a4.2 4.2 0 0 1-1-8.3a5 4.6 0 0 1 10 0a4.2 4.2 0 0 1-1 8.3h-.6M16 13V26M16 17l2.6-2.4M16 22q-1 3-5 3.2M16 22q1 3 5 3.2',
   },
-  'garden.blooming': {
+  'garden.thriving': {
     stroke:
       'M12.9 12.1a3.6 3.6 0 1 1 6.2 0a3.6 3.6 0 1 1 1.9 5.9a3.6 3.6 0 1 1-5 3.7a3.6 3.6 0 1 1-5-3.7a3.6 3.6 0 1 1 1.9-5.9Z',
     fill: drawCircle(16, 16.4, 2.5),
