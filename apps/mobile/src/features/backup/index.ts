@@ -1,1 +1,1 @@
-export const BackupSettingsRow = () => null;
+export { BackupSettingsRow } from './backup-settings-row';

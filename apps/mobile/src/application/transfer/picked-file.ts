@@ -1,0 +1,39 @@
+import type { PickedDocument } from '@weft/domain';
+import type { ProgressReporter } from '@weft/transfer';
+
+import { type AppContext, reportRejection } from '../app-context';
+import { runWithoutLocking } from '../app-lock';
+import { previewImport } from './import-use-cases';
+import { previewRestore } from './restore-use-cases';
+import { loadTransferModule } from './transfer-loader';
+
+/** Passes the document between screens, since a route parameter cannot hold it. */
+let pickedDocument: PickedDocument | null = null;
+
+export const getPickedFile = () => pickedDocument;
+
+/** Deletes the picker's copy of `document`. Never rejects. */
+export async function releasePickedFile(context: AppContext, document: PickedDocument) {
+  if (pickedDocument === document) pickedDocument = null;
+  await reportRejection(context, document.deleteCopy());
+}
+
+/** Returns false when the user cancels. */
+export async function pickFile({ documentPicker }: AppContext): Promise<boolean> {
+  pickedDocument = await runWithoutLocking(() => documentPicker.pickDocument());
+  return pickedDocument !== null;
+}
+
+/** Reads `document` and describes what restoring or importing it would change. */
+export async function previewFile(
+  context: AppContext,
+  reportProgress: ProgressReporter,
+  document: PickedDocument,
+) {
+  const { openTransferFile, scaleProgress } = await loadTransferModule();
+  const file = await openTransferFile(document, scaleProgress(reportProgress, 0, 0.6));
+  const reportPreviewProgress = scaleProgress(reportProgress, 0.6, 1);
+  return file.format === 'weft'
+    ? previewRestore(context, reportPreviewProgress, file)
+    : previewImport(context, reportPreviewProgress, file);
+}

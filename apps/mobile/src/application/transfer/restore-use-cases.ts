@@ -1,0 +1,156 @@
+import {
+  type CalendarMonth,
+  type Entry,
+  getMonth,
+  getPhotoPath,
+  PHOTO_DIRECTORY,
+} from '@weft/domain';
+import type { Backup, ProgressReporter } from '@weft/transfer';
+import { differenceBy } from 'es-toolkit';
+
+import {
+  insertDismissedSuggestion,
+  listSummaryRecords,
+  restoreSummaries,
+} from '@/infrastructure/database/backup-repository';
+import type { Executor } from '@/infrastructure/database/database';
+import { saveEntries } from '@/infrastructure/database/entry-repository';
+import { listMonthStatistics } from '@/infrastructure/database/statistics-repository';
+import { listDismissedSuggestions } from '@/infrastructure/database/suggestion-repository';
+import { storeIncomingThreads } from '@/infrastructure/database/sync-record-repository';
+
+import type { AppContext } from '../app-context';
+import { createDateRangeTracker } from './date-range-tracker';
+import { writeJournalWithPhotos } from './photo-transaction';
+import { type EntryChange, planEntryRestore, planThreadRestore } from './restore-plan';
+
+export type RestorePreview = Awaited<ReturnType<typeof previewRestore>>;
+
+/** The function returns each photo of `entries` that only the backup has, the first time it occurs. */
+async function createPhotoSelector({ fileStore }: AppContext, { photoReaders }: Backup) {
+  const fileNames = await fileStore.listFileNames(PHOTO_DIRECTORY);
+  const knownPaths = new Set(fileNames.map((fileName) => `${PHOTO_DIRECTORY}/${fileName}`));
+  return (entries: readonly Entry[]) =>
+    entries
+      .flatMap(({ photos }) => photos)
+      .flatMap(({ id }) => {
+        const path = getPhotoPath(id);
+        const readBytes = photoReaders.get(id);
+        if (!readBytes || knownPaths.has(path)) return [];
+        knownPaths.add(path);
+        return { path, readBytes };
+      });
+}
+
+async function listNewDismissals(executor: Executor, { dismissedSuggestions }: Backup) {
+  const localDismissals = await listDismissedSuggestions(executor);
+  return differenceBy(dismissedSuggestions, localDismissals, ({ subjectKey }) => subjectKey);
+}
+
+/** Verifies every record of `backup` and counts what `restoreBackup` would change. */
+export async function previewRestore(
+  context: AppContext,
+  reportProgress: ProgressReporter,
+  backup: Backup,
+) {
+  const { database } = context;
+  const selectNewPhotos = await createPhotoSelector(context, backup);
+  const dateRangeTracker = createDateRangeTracker();
+  const entryCounts: Record<EntryChange | 'conflictCopy', number> = {
+    added: 0,
+    addedAsDeleted: 0,
+    undeleted: 0,
+    updated: 0,
+    unchanged: 0,
+    conflictCopy: 0,
+  };
+  let photoCount = 0;
+  await backup.streamEntries(reportProgress, async (entries) => {
+    const plan = await database.read((executor) => planEntryRestore(executor, entries));
+    for (const { backupEntry, change } of plan.merges) {
+      const isLive = backupEntry.deletedAt === null;
+      if (isLive) dateRangeTracker.addDate(backupEntry.entryDate);
+      if (isLive || (change === 'addedAsDeleted' && !backupEntry.isPurged)) entryCounts[change]++;
+    }
+    entryCounts.conflictCopy += plan.conflictCopies.length;
+    photoCount += selectNewPhotos(plan.merges.map(({ entry }) => entry)).length;
+  });
+
+  return database.read(async (executor) => {
+    const threads = await planThreadRestore(executor, backup.threads);
+    const localSummaries = await listSummaryRecords(executor);
+    const { unchanged: unchangedEntryCount, ...changedEntryCounts } = entryCounts;
+    return {
+      type: 'restore' as const,
+      backup,
+      dateRange: dateRangeTracker.getRange(),
+      unchangedEntryCount,
+      changeCounts: {
+        ...changedEntryCounts,
+        photo: photoCount,
+        thread: threads.filter(({ deletedAt }) => deletedAt === null).length,
+        summary: differenceBy(backup.summaries, localSummaries, ({ month }) => month).length,
+        dismissal: (await listNewDismissals(executor, backup)).length,
+      },
+    };
+  });
+}
+
+/** A summary is outdated if its month now has other entries than it had in the backup. */
+async function restoreModelData(
+  { clock, createId }: AppContext,
+  executor: Executor,
+  backup: Backup,
+  editedMonths: ReadonlySet<CalendarMonth>,
+): Promise<void> {
+  const statistics = await listMonthStatistics(executor);
+  const entryCountsByMonth = new Map(statistics.map((row) => [row.month, row.entryCount]));
+  await restoreSummaries(
+    executor,
+    backup.summaries.map((summary) => ({
+      ...summary,
+      isOutdated:
+        summary.isOutdated ||
+        editedMonths.has(summary.month) ||
+        entryCountsByMonth.get(summary.month) !== summary.entryCount,
+    })),
+  );
+  for (const dismissal of await listNewDismissals(executor, backup)) {
+    const identity = { id: createId(), createdAt: clock.getTime() };
+    await insertDismissedSuggestion(executor, { ...dismissal, ...identity });
+  }
+}
+
+/** Merges `backup` into the journal in one transaction. The thread limit does not apply. */
+export function restoreBackup(
+  context: AppContext,
+  reportProgress: ProgressReporter,
+  backup: Backup,
+): Promise<{ isRestored: true }> {
+  return writeJournalWithPhotos(context, [...backup.photoReaders.keys()], async (executor) => {
+    const selectNewPhotos = await createPhotoSelector(context, backup);
+    const editedMonths = new Set<CalendarMonth>();
+    await storeIncomingThreads(executor, await planThreadRestore(executor, backup.threads));
+
+    await backup.streamEntries(reportProgress, async (entries, reportBatchProgress) => {
+      const { merges, conflictCopies } = await planEntryRestore(executor, entries);
+      const photos = selectNewPhotos(merges.map(({ entry }) => entry));
+      for (const [photoIndex, { path, readBytes }] of photos.entries()) {
+        await context.fileStore.writeBytes(path, await readBytes());
+        await reportBatchProgress(photoIndex / photos.length);
+      }
+      const changedEntries = merges.flatMap(({ entry, change }) =>
+        change === 'unchanged' ? [] : entry,
+      );
+      await saveEntries(executor, [...changedEntries, ...conflictCopies]);
+      for (const { entry, backupEntry } of merges) {
+        const isEdited = entry.updatedAt !== backupEntry.updatedAt;
+        if (isEdited) editedMonths.add(getMonth(backupEntry.entryDate));
+      }
+    });
+
+    await restoreModelData(context, executor, backup, editedMonths);
+    await reportProgress(1);
+    return { isRestored: true };
+  });
+}

@@ -1,0 +1,2 @@
+/** Keeps the archive and CSV code out of the launch bundle. */
+export const loadTransferModule = () => import('@weft/transfer');

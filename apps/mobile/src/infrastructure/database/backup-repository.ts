@@ -1,0 +1,67 @@
+import type { DiscoveryRequest } from '@weft/domain';
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { Executor } from './database';
+import { entries, photos } from './schema/journal-schema';
+import { suggestionEntries, suggestions, summaries } from './schema/model-schema';
+import { buildReplacementSet, insertInBatches, isOneOf } from './sql-expressions';
+import type { Suggestion } from './suggestion-repository';
+import { listSummaries } from './summary-repository';
+
+type SummaryRecord = Awaited<ReturnType<typeof listSummaryRecords>>[number];
+
+/** Includes deleted entries and tombstones. */
+export async function countJournalRows(executor: Executor) {
+  return { entryCount: await executor.$count(entries), photoCount: await executor.$count(photos) };
+}
+
+/** Returns the summaries that have content, without this device's version counters. */
+export async function listSummaryRecords(executor: Executor) {
+  return (await listSummaries(executor)).flatMap(
+    ({ status, sourceVersion, contentVersion, content, ...summary }) =>
+      content ? { ...summary, content, isOutdated: sourceVersion !== contentVersion } : [],
+  );
+}
+
+/** Stores each record unless its month already has a summary with content. */
+export async function restoreSummaries(
+  executor: Executor,
+  records: readonly SummaryRecord[],
+): Promise<void> {
+  const rows = records.map(({ isOutdated, ...summary }) => ({
+    ...summary,
+    status: 'ready' as const,
+    sourceVersion: Number(isOutdated),
+  }));
+  await insertInBatches(rows, (batch) =>
+    executor
+      .insert(summaries)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: summaries.month,
+        set: buildReplacementSet(summaries),
+        setWhere: isNull(summaries.content),
+      }),
+  );
+}
+
+/** Replaces a pending suggestion of the same subject. */
+export async function insertDismissedSuggestion(
+  executor: Executor,
+  {
+    matchedEntryIds,
+    ...suggestion
+  }: DiscoveryRequest['dismissedSuggestions'][number] & Pick<Suggestion, 'id' | 'createdAt'>,
+): Promise<void> {
+  const hasSameSubject = eq(suggestions.subjectKey, suggestion.subjectKey);
+  await executor.delete(suggestions).where(and(hasSameSubject, eq(suggestions.status, 'pending')));
+  await executor.insert(suggestions).values({ ...suggestion, status: 'dismissed', sortIndex: 0 });
+  const matchedEntries = await executor
+    .select({ entryId: entries.id })
+    .from(entries)
+    .where(and(isOneOf(entries.id, matchedEntryIds), eq(entries.isPurged, false)));
+  const match = { suggestionId: suggestion.id, isMatched: true, evidence: [] };
+  await insertInBatches(matchedEntries, (batch) =>
+    executor.insert(suggestionEntries).values(batch.map(({ entryId }) => ({ ...match, entryId }))),
+  );
+}

@@ -1,0 +1,187 @@
+import type { Entry } from '@weft/domain';
+import {
+  type FileType,
+  type ParsedRecord,
+  parseEntry,
+  parseFilePath,
+  parseThread,
+  type ThreadRecord,
+} from '@weft/sync';
+import { chunk, sumBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { parseJsonBytes } from '../byte-source';
+import { createRefusal } from '../file-refusal';
+import { assertWithinLimit } from '../limits';
+import { type ProgressReporter, scaleProgress } from '../progress-reporter';
+import type { ZipMember } from '../zip/zip-directory';
+import { getDirectoryPrefix, type ZipArchive } from '../zip/zip-reader';
+import {
+  BACKUP_FORMAT_VERSION,
+  type BackupSummary,
+  backupSummarySchema,
+  CHECKSUMS_PATH,
+  type DismissedSuggestion,
+  dismissedSuggestionSchema,
+  MANIFEST_PATH,
+  manifestSchema,
+  parseChecksumLine,
+  SUGGESTIONS_PATH,
+  SUMMARIES_PATH,
+} from './backup-format';
+
+const ENTRY_BATCH_SIZE = 250;
+const JSON_PATHS = [MANIFEST_PATH, SUMMARIES_PATH, SUGGESTIONS_PATH];
+
+const newerManifestSchema = z.object({ formatVersion: z.number().gt(BACKUP_FORMAT_VERSION) });
+
+export interface Backup {
+  format: 'weft';
+  createdAt: number;
+  threads: ThreadRecord[];
+  summaries: BackupSummary[];
+  dismissedSuggestions: DismissedSuggestion[];
+  /** Each function reads and verifies the file of one photo. Keyed by photo id. */
+  photoReaders: ReadonlyMap<string, () => Promise<Uint8Array>>;
+  /** Reads and verifies the entries. `consumeBatch` receives a reporter for its own work. */
+  streamEntries(
+    reportProgress: ProgressReporter,
+    consumeBatch: (entries: Entry[], reportBatchProgress: ProgressReporter) => Promise<void>,
+  ): Promise<void>;
+}
+
+interface RecordFile {
+  id: string;
+  member: ZipMember;
+}
+
+/** Returns the members by their path inside the backup, or null if `archive` has no backup. */
+function indexMembers({ members }: ZipArchive): Map<string, ZipMember> | null {
+  // Either file identifies a backup, so one that has lost the other is reported as incomplete.
+  const [rootPrefix, ...otherPrefixes] = new Set(
+    members
+      .filter(({ path }) => path.endsWith(MANIFEST_PATH) || path.endsWith(SUGGESTIONS_PATH))
+      .map(({ path }) => getDirectoryPrefix(path)),
+  );
+  if (rootPrefix === undefined) return null;
+  if (otherPrefixes.length > 0) {
+    throw createRefusal('severalBackups', `The archive has ${otherPrefixes.length + 1} backups`);
+  }
+  const membersByPath = new Map<string, ZipMember>();
+  for (const member of members) {
+    if (member.path.startsWith(rootPrefix)) {
+      membersByPath.set(member.path.slice(rootPrefix.length), member);
+    }
+  }
+  return membersByPath;
+}
+
+function getMember(membersByPath: ReadonlyMap<string, ZipMember>, path: string): ZipMember {
+  const member = membersByPath.get(path);
+  if (!member) throw createRefusal('missingMember', `The archive lacks ${path}`);
+  return member;
+}
+
+/**
+ * Compares CHECKSUMS_PATH with the central directory, which detects files that were changed, added
+ * or removed before the backup was zipped again. Files that restore does not read are ignored.
+ */
+async function listVerifiedFiles(
+  archive: ZipArchive,
+  membersByPath: ReadonlyMap<string, ZipMember>,
+  reportProgress: ProgressReporter,
+) {
+  const bytes = await archive.readMember(getMember(membersByPath, CHECKSUMS_PATH));
+  const lines = new TextDecoder().decode(bytes).split('\n');
+  const files: Partial<Record<FileType, RecordFile[]>> = {};
+  const unlistedPaths = new Set(membersByPath.keys());
+  for (const [lineIndex, line] of lines.entries()) {
+    await reportProgress(lineIndex / lines.length);
+    const { path, crc } = parseChecksumLine(line);
+    const isFirstLine = unlistedPaths.delete(path);
+    const file = parseFilePath(path);
+    if (!file && !JSON_PATHS.includes(path)) continue;
+    const member = getMember(membersByPath, path);
+    if (member.crc !== crc) {
+      throw createRefusal('checksumMismatch', `${path} has crc ${member.crc}, expected ${crc}`);
+    }
+    if (file && isFirstLine) (files[file.type] ??= []).push({ id: file.id, member });
+  }
+  for (const path of unlistedPaths) {
+    if (parseFilePath(path) || JSON_PATHS.includes(path)) {
+      throw createRefusal('checksumMismatch', `${CHECKSUMS_PATH} has no line for ${path}`);
+    }
+  }
+  return files;
+}
+
+async function readRecords<Value>(
+  archive: ZipArchive,
+  files: readonly RecordFile[],
+  parseRecord: (bytes: Uint8Array, expectedId: string) => ParsedRecord<Value>,
+  reportProgress: ProgressReporter,
+): Promise<Value[]> {
+  const values: Value[] = [];
+  for (const { id, member } of files) {
+    const record = parseRecord(await archive.readMember(member), id);
+    if (record.status !== 'valid') {
+      const code = record.status === 'newerFormat' ? 'newerBackup' : 'damaged';
+      throw createRefusal(code, `Record ${id} has status ${record.status}`);
+    }
+    await reportProgress(values.push(record.value) / files.length);
+  }
+  return values;
+}
+
+/** Returns null when `archive` is not a Weft backup. */
+export async function openBackup(
+  archive: ZipArchive,
+  reportProgress: ProgressReporter,
+): Promise<Backup | null> {
+  const membersByPath = indexMembers(archive);
+  if (!membersByPath) return null;
+
+  const readJsonFile = async <Value>(path: string, schema: z.ZodType<Value>) => {
+    const json = parseJsonBytes(await archive.readMember(getMember(membersByPath, path)));
+    const result = schema.safeParse(json);
+    if (result.success) return result.data;
+    const code = newerManifestSchema.safeParse(json).success ? 'newerBackup' : 'damaged';
+    throw createRefusal(code, `${path} does not match format version ${BACKUP_FORMAT_VERSION}`);
+  };
+
+  // The manifest is read first because a newer version can change every other file.
+  const { createdAt } = await readJsonFile(MANIFEST_PATH, manifestSchema);
+  const {
+    entry: entryFiles = [],
+    thread: threadFiles = [],
+    photo: photoFiles = [],
+  } = await listVerifiedFiles(archive, membersByPath, scaleProgress(reportProgress, 0, 0.9));
+  assertWithinLimit('entryCount', entryFiles.length);
+  assertWithinLimit(
+    'jsonByteCount',
+    sumBy(entryFiles.concat(threadFiles), ({ member }) => member.size),
+  );
+
+  const reportThreadProgress = scaleProgress(reportProgress, 0.9, 1);
+  return {
+    format: 'weft',
+    createdAt,
+    threads: await readRecords(archive, threadFiles, parseThread, reportThreadProgress),
+    summaries: await readJsonFile(SUMMARIES_PATH, z.array(backupSummarySchema)),
+    dismissedSuggestions: await readJsonFile(SUGGESTIONS_PATH, z.array(dismissedSuggestionSchema)),
+    photoReaders: new Map(
+      photoFiles.map(({ id, member }) => [id, () => archive.readMember(member)]),
+    ),
+    async streamEntries(reportStreamProgress, consumeBatch) {
+      const batches = chunk(entryFiles, ENTRY_BATCH_SIZE);
+      for (const [batchIndex, files] of batches.entries()) {
+        const reportBatchProgress: ProgressReporter = (fraction) =>
+          reportStreamProgress((batchIndex + fraction) / batches.length);
+        await consumeBatch(
+          await readRecords(archive, files, parseEntry, scaleProgress(reportBatchProgress, 0, 0.2)),
+          scaleProgress(reportBatchProgress, 0.2, 1),
+        );
+      }
+    },
+  };
+}

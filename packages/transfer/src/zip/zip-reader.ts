@@ -1,0 +1,91 @@
+import { attempt } from 'es-toolkit';
+import { Inflate } from 'fflate';
+
+import { type ByteSource, type ChunkConsumer, streamBytes } from '../byte-source';
+import { createRefusal } from '../file-refusal';
+import { assertWithinLimit } from '../limits';
+import type { ProgressReporter } from '../progress-reporter';
+import { readZipDirectory, type ZipMember } from './zip-directory';
+import { createCrcCalculator, FLAGS, LOCAL_HEADER, METHODS } from './zip-structures';
+
+/** Both methods reject unless the content has the size and CRC-32 that `member` declares. */
+export interface ZipArchive {
+  /** Ascending by headerOffset, which is the fastest order to read them in. */
+  members: readonly ZipMember[];
+  streamMember(member: ZipMember, consumeChunk: ChunkConsumer): Promise<void>;
+  readMember(member: ZipMember): Promise<Uint8Array>;
+}
+
+/** Returns the directory of `path` with its trailing slash, or '' for the archive's root. */
+export const getDirectoryPrefix = (path: string) => path.slice(0, path.lastIndexOf('/') + 1);
+
+async function findDataOffset(source: ByteSource, { flags, method, headerOffset }: ZipMember) {
+  if (flags & FLAGS.encrypted) {
+    throw createRefusal('encrypted', `The member at offset ${headerOffset} is encrypted`);
+  }
+  if (method !== METHODS.stored && method !== METHODS.deflated) {
+    throw createRefusal('unsupportedCompression', `method must be 0 or 8, received ${method}`);
+  }
+  const header = LOCAL_HEADER.decode(await source.readBytes(headerOffset, LOCAL_HEADER.byteLength));
+  if (!header) throw createRefusal('damaged', `No local header at offset ${headerOffset}`);
+  return headerOffset + LOCAL_HEADER.byteLength + header.pathLength + header.extraLength;
+}
+
+function createInflater(member: ZipMember, consumeChunk: ChunkConsumer): ChunkConsumer {
+  const outputChunks: Uint8Array[] = [];
+  const stream = new Inflate((chunk) => outputChunks.push(chunk));
+  let remainingByteCount = member.compressedSize;
+  return async (chunk) => {
+    remainingByteCount -= chunk.length;
+    const [error] = attempt(() => stream.push(chunk, remainingByteCount === 0));
+    if (error) {
+      throw createRefusal('damaged', `Invalid DEFLATE data at offset ${member.headerOffset}`);
+    }
+    for (const outputChunk of outputChunks.splice(0)) await consumeChunk(outputChunk);
+  };
+}
+
+export async function openZipArchive(
+  source: ByteSource,
+  reportProgress: ProgressReporter,
+): Promise<ZipArchive> {
+  const members = await readZipDirectory(source, reportProgress);
+  members.sort((first, second) => first.headerOffset - second.headerOffset);
+
+  async function streamMember(member: ZipMember, consumeChunk: ChunkConsumer) {
+    const dataOffset = await findDataOffset(source, member);
+    const crcCalculator = createCrcCalculator();
+    let byteCount = 0;
+    const createMismatch = () =>
+      createRefusal(
+        'checksumMismatch',
+        `The member at offset ${member.headerOffset} lacks size ${member.size} or crc ${member.crc}`,
+      );
+    const verifyChunk: ChunkConsumer = (chunk) => {
+      byteCount += chunk.length;
+      if (byteCount > member.size) throw createMismatch();
+      crcCalculator.addBytes(chunk);
+      return consumeChunk(chunk);
+    };
+    await streamBytes(
+      source,
+      member.method === METHODS.stored ? verifyChunk : createInflater(member, verifyChunk),
+      dataOffset,
+      dataOffset + member.compressedSize,
+    );
+    if (byteCount < member.size || crcCalculator.finishCrc() !== member.crc) throw createMismatch();
+  }
+
+  async function readMember(member: ZipMember) {
+    assertWithinLimit('memberByteCount', member.size);
+    const bytes = new Uint8Array(member.size);
+    let offset = 0;
+    await streamMember(member, (chunk) => {
+      bytes.set(chunk, offset);
+      offset += chunk.length;
+    });
+    return bytes;
+  }
+
+  return { members, streamMember, readMember };
+}

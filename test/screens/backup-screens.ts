@@ -1,0 +1,38 @@
+import { buildJournal, expect } from '../support/app-driver';
+import {
+  BACKUP_FIXTURE,
+  chooseFile,
+  DAY_ONE_EXPORT,
+  DAYLIO_EXPORT,
+  downloadBackup,
+  openBackupScreen,
+} from '../support/transfer-helpers';
+import { openSample } from './screen-setup';
+
+async function openFile(app, name, content, expectedText) {
+  await app.openJournal(buildJournal([], { Pottery: [], Mum: [] }));
+  await openBackupScreen(app);
+  await chooseFile(app, name, content);
+  await expect(app.getText(expectedText)).toBeVisible();
+}
+
+export default {
+  async backup(app) {
+    await openSample(app, '/settings/backup');
+    await downloadBackup(app);
+  },
+  'backup-restore': (app) =>
+    openFile(app, 'weft-backup-2027-01-21.zip', BACKUP_FIXTURE, 'Ready to restore'),
+  'backup-refused': (app) =>
+    openFile(app, 'backup.zip', BACKUP_FIXTURE.subarray(0, 2000), 'can’t be used'),
+  async 'backup-import'(app) {
+    await openFile(app, 'daylio_export.csv', DAYLIO_EXPORT, 'Ready to import');
+    await app.page.getByRole('radio', { name: 'Okay' }).first().click();
+  },
+  async 'backup-imported'(app) {
+    await openFile(app, 'Day One export.zip', DAY_ONE_EXPORT, 'Ready to import');
+    await app.page.getByRole('checkbox', { name: 'Walks' }).click();
+    await app.pressButton('Import 2 entries');
+    await expect(app.getButton('Discover threads')).toBeVisible();
+  },
+};
