@@ -6,7 +6,7 @@ import type { RecordHistory } from './record-history';
 /** Differs from every real revision, so a file that has it counts as changed. */
 export const UNKNOWN_REVISION = '';
 
-export interface ListingState {
+interface ListingState {
   cursor: string | null;
   /** True when the user has agreed to upload despite the erasure markers of the next listing. */
   acceptsErasures: boolean;

@@ -7,10 +7,10 @@ import { entryThreads, threads } from './schema/journal-schema';
 import { syncFiles, syncQueue } from './schema/sync-schema';
 import { insertInBatches, isOneOf } from './sql-expressions';
 
-const uploadPriority = sql<number>`case
-  when record_type = 'thread' then 0
-  when (select conflict_source_id from entries where entries.id = record_id) is not null then 1
-  else 2 end`.as('priority');
+function selectPriority(recordType: RecordType, recordId: string) {
+  if (recordType === 'thread') return 0;
+  return sql`2 - exists (select 1 from entries where id = ${recordId} and conflict_source_id is not null)`;
+}
 
 const isQueuedAmong = (recordType: RecordType, recordIds: readonly string[]) =>
   and(eq(syncQueue.recordType, recordType), isOneOf(syncQueue.recordId, recordIds));
@@ -27,7 +27,13 @@ export async function markForSync(
   await insertInBatches(recordIds, (batch) =>
     executor
       .insert(syncQueue)
-      .values(batch.map((recordId) => ({ recordType, recordId })))
+      .values(
+        batch.map((recordId) => ({
+          recordType,
+          recordId,
+          priority: selectPriority(recordType, recordId),
+        })),
+      )
       .onConflictDoUpdate({
         target: [syncQueue.recordType, syncQueue.recordId],
         set: { changeCount: sql`${syncQueue.changeCount} + 1` },
@@ -56,7 +62,7 @@ export async function findQueuedBatch(
       type: syncQueue.recordType,
       id: syncQueue.recordId,
       changeCount: syncQueue.changeCount,
-      priority: uploadPriority,
+      priority: syncQueue.priority,
     })
     .from(syncQueue)
     .leftJoin(
@@ -64,7 +70,7 @@ export async function findQueuedBatch(
       and(eq(syncFiles.type, syncQueue.recordType), eq(syncFiles.id, syncQueue.recordId)),
     )
     .where(and(isNull(syncFiles.problem), not(isOneOf(syncQueue.recordId, excludedIds))))
-    .orderBy(sql`${uploadPriority}`)
+    .orderBy(syncQueue.priority)
     .limit(limit);
   const [first] = rows;
   return {

@@ -118,9 +118,11 @@ CREATE TABLE `sync_queue` (
 	`record_type` text NOT NULL,
 	`record_id` text NOT NULL,
 	`change_count` integer DEFAULT 1 NOT NULL,
+	`priority` integer NOT NULL,
 	PRIMARY KEY(`record_type`, `record_id`)
 );
 --> statement-breakpoint
+CREATE INDEX `sync_queue_priority` ON `sync_queue` (`priority`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`account_id` text PRIMARY KEY NOT NULL,
 	`device_id` text,

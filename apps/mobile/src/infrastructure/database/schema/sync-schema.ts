@@ -10,8 +10,13 @@ export const syncQueue = sqliteTable(
     recordId: text().notNull(),
     /** Incremented by each change, so that an edit during an upload stays queued. */
     changeCount: integer().notNull().default(1),
+    /** The upload order: 0 for threads, 1 for conflict copies and 2 for other entries. */
+    priority: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.recordType, table.recordId] })],
+  (table) => [
+    primaryKey({ columns: [table.recordType, table.recordId] }),
+    index('sync_queue_priority').on(table.priority),
+  ],
 );
 
 /** The `mergedIntoId` of thread tombstones. */
