@@ -5,7 +5,7 @@ import type { Executor } from '@/infrastructure/database/database';
 import { type EntryCursor, listEntries } from '@/infrastructure/database/entry-list-repository';
 import { findEntries } from '@/infrastructure/database/entry-repository';
 
-import type { AppContext } from '../app-context';
+import { type AppContext, reportRejection } from '../app-context';
 import { DocumentTooLargeError, embedPhotos } from './photo-embedding';
 
 /** The print web view holds the whole document in memory. */
@@ -70,11 +70,12 @@ export async function createThreadPdf(
     throw new DocumentTooLargeError(`Thread ${thread.id} has ${textByteCount} bytes of text`);
 
   const photoIds = entries.flatMap(({ photos }) => photos.map(({ id }) => id));
+  // The image encoder leaves a copy of each photo in the system cache.
   const photoUris = await embedPhotos(context, photoIds, {
     maxByteCount: MAX_HTML_BYTE_COUNT - textByteCount,
     onPhoto: (photoIndex) =>
       startStep({ stage: 'photos', photoIndex, photoCount: photoIds.length }),
-  });
+  }).finally(() => reportRejection(context, context.fileStore.clearCache()));
 
   startStep({ stage: 'pages' });
   if (photoUris.size > 0) html = renderHtml({ thread, entries, photoUris });

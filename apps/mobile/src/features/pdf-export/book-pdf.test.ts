@@ -120,7 +120,8 @@ it('rejects 2,400 photos before it encodes any', async () => {
   expect(encodeJpeg).not.toHaveBeenCalled();
 });
 
-it('reports progress and stops at the step after an abort', async () => {
+it('reports progress, stops at the step after an abort and clears the cache', async () => {
+  await context.fileStore.writeBytes('cache/copy.jpg', new Uint8Array(1));
   const controller = new AbortController();
   const onProgress = jest.fn(({ photoIndex }) => photoIndex === 1 && controller.abort());
   await expect(
@@ -132,4 +133,5 @@ it('reports progress and stops at the step after an abort', async () => {
     { stage: 'photos', photoIndex: 1, photoCount: 4 },
   ]);
   expect(context.pdfExporter.renderPdf).not.toHaveBeenCalled();
+  expect(await context.fileStore.hasFile('cache/copy.jpg')).toBe(false);
 });
