@@ -1,14 +1,25 @@
-import { range } from 'es-toolkit';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 
-import { runSimulations } from './sync-simulation';
+const SCRIPT_PATH = 'test/benchmarks/sync-simulation-benchmark.ts';
+const RUN_COUNT = 200;
+const TIMEOUT_MS = 300_000;
 
-const RUNS_PER_TEST = 50;
+// The simulation is several times slower inside Jest's sandbox, so it runs in its own process.
+it(
+  `converges and loses nothing in ${RUN_COUNT} seeded runs`,
+  async () => {
+    const { stdout } = await promisify(execFile)(process.execPath, [
+      '--import=tsx',
+      SCRIPT_PATH,
+      String(RUN_COUNT),
+    ]);
+    const [runCount, crashCount, failedRequestCount, conflictCopyCount] = stdout
+      .match(/\d+/g)
+      .map(Number);
 
-it.each([0, 50, 100, 150])(
-  'converges and loses nothing in the runs from seed %i',
-  async (firstSeed) => {
-    const statistics = await runSimulations(range(firstSeed, firstSeed + RUNS_PER_TEST));
-
-    for (const count of Object.values(statistics)) expect(count).toBeGreaterThan(5);
+    expect(runCount).toBe(RUN_COUNT);
+    expect(Math.min(crashCount, failedRequestCount, conflictCopyCount)).toBeGreaterThan(50);
   },
+  TIMEOUT_MS,
 );
