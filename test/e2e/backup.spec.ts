@@ -3,7 +3,8 @@ import { unzipSync } from 'fflate';
 
 import { buildJournal, expect, test } from '../support/app-driver';
 import { readBrowserStorage } from '../support/browser-storage';
-import { choosePhotos } from '../support/photo-helpers';
+import { choosePhotos, JPEG_FILE } from '../support/photo-helpers';
+import { buildDayOneJson, buildZip } from '../support/transfer-files';
 import {
   BACKUP_FIXTURE,
   chooseFile,
@@ -111,6 +112,29 @@ test('a Day One import works offline, strips EXIF data, lists what it skipped an
   await app.pressButton('Open your journal');
   await expect(app.getRows().first()).toContainText('Harbour walk Cold, bright.');
   await expect(app.getRows().locator('img')).toHaveJSProperty('naturalWidth', 1536);
+});
+
+test('cancelling or leaving an import stores no entry and no photo', async ({ app, page }) => {
+  const archive = buildZip({
+    'Journal.json': buildDayOneJson(Array(500).fill({ photos: [{ md5: 'aa' }] })),
+    'photos/aa.jpeg': JPEG_FILE.buffer,
+  });
+  await app.openJournal();
+  await openBackupScreen(app);
+  await chooseFile(app, 'export.zip', archive);
+  await app.pressButton('Import 500 entries');
+  await expect(page.getByRole('progressbar', { name: 'Importing your entries' })).toBeVisible();
+  await app.pressButton('Cancel');
+  await app.pressButton('Import 500 entries');
+  await expect(app.getButton('Cancel')).toBeVisible();
+  await app.pressButton('Back');
+  await app.confirmDialog('Stop');
+
+  await chooseFile(app, 'export.zip', archive);
+  await expect(app.getButton('Import 500 entries')).toBeVisible();
+  await expect
+    .poll(async () => Object.keys(await readBrowserStorage(page)).join())
+    .not.toContain('.jpg');
 });
 
 test('a truncated or foreign file gets a message that names the cause', async ({ app }) => {

@@ -37,11 +37,16 @@ export async function openBackupScreen(app) {
   await app.pressButton(/^Back up and import/);
 }
 
-export async function chooseFile(app, name, content, rowName = /^Restore a backup/) {
+/** `file` is a path or a Playwright file payload. */
+export async function answerFilePicker(app, file, rowName = /^Restore a backup/) {
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressButton(rowName);
-  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
   await (await fileChooser).setFiles(file);
+}
+
+export function chooseFile(app, name, content, rowName) {
+  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+  return answerFilePicker(app, file, rowName);
 }
 
 export async function downloadBackup(app) {

@@ -83,7 +83,7 @@ const listDates = (candidates: readonly DateCandidate[]) =>
   uniq(candidates.map(({ date }) => date));
 
 function getDateText({ getCell }: DaylioRow): string {
-  return getCell('full_date') || `${getCell('date')} ${getCell('year')}`;
+  return getCell('full_date') || `${getCell('date')} ${getCell('year').replace(/[.,]0+$/, '')}`;
 }
 
 /** Keeps the readings that agree with the `date` and `weekday` cells, unless none does. */

@@ -68,7 +68,7 @@ it('refuses an ambiguous date unless another row determines the field order', as
 
 it('reads the legacy header with localized month names', async () => {
   const { entries } = await readFile(
-    'year,date,weekday,time,mood,activities,note\n2018,9. März,Freitag,07:00,gut,,Hallo',
+    'year,date,weekday,time,mood,activities,note\n2018.0,9. März,Freitag,07:00,gut,,Hallo',
   );
   expect(entries).toMatchObject([{ entryDate: '2018-03-09', moodScore: 4, body: 'Hallo' }]);
 });

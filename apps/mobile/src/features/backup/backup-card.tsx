@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useStore } from 'zustand';
 
 import { useBackupContents } from '@/application/transfer/backup-queries';
@@ -15,10 +16,12 @@ import { formatCount, formatEntryCount } from '@/shared/formatting/number-format
 import { useLastBackupText } from './use-last-backup-text';
 import { useStopConfirmation } from './use-stop-confirmation';
 
-function describeContents(contents: ReturnType<typeof useBackupContents>['data']): string {
-  if (!contents) return 'Your entries, threads and photos, readable with or without Weft.';
-  const { entryCount, threadCount, photoCount } = contents;
-  return `${formatEntryCount(entryCount)}, ${formatCount(threadCount, 'thread')} and ${formatCount(photoCount, 'photo')}, readable with or without Weft.`;
+function describeContents({ entryCount = 0, threadCount = 0, photoCount = 0 } = {}): string {
+  return compact([
+    entryCount > 0 && formatEntryCount(entryCount),
+    threadCount > 0 && formatCount(threadCount, 'thread'),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+  ]).join(' · ');
 }
 
 export function BackupCard() {
@@ -46,8 +49,9 @@ export function BackupCard() {
           <Text colour="textSecondary">
             {isEmpty
               ? 'Once you’ve written or imported an entry, you can save a copy of it all here.'
-              : describeContents(contents)}
+              : 'Keep it wherever you like. It can be read with or without Weft.'}
           </Text>
+          {!isEmpty && <Text variant="captionStrong">{describeContents(contents)}</Text>}
         </Column>
         {backup.isPending ? (
           <Row gap="md">

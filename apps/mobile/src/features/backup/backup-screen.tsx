@@ -24,7 +24,7 @@ export function BackupScreen() {
   };
 
   return (
-    <Screen header={<NavigationHeader title="Back up and import" />}>
+    <Screen header={<NavigationHeader title="Backup" />}>
       <BackupCard />
       <ListGroup title="Restore">
         <ListRow

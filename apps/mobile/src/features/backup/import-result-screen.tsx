@@ -23,9 +23,11 @@ export function ImportStatistics({ entryCount, photoCount, threadCount }: Import
   return (
     <StatisticsCard
       statistics={[
-        { label: 'Entries', value: formatNumber(entryCount) },
-        ...(photoCount > 0 ? [{ label: 'Photos', value: formatNumber(photoCount) }] : []),
-        { label: 'Threads', value: formatNumber(threadCount) },
+        { label: entryCount === 1 ? 'Entry' : 'Entries', value: formatNumber(entryCount) },
+        ...(photoCount > 0
+          ? [{ label: photoCount === 1 ? 'Photo' : 'Photos', value: formatNumber(photoCount) }]
+          : []),
+        { label: threadCount === 1 ? 'Thread' : 'Threads', value: formatNumber(threadCount) },
       ]}
     />
   );

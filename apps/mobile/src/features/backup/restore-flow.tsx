@@ -38,13 +38,13 @@ const CHANGE_ROWS: readonly ChangeRow[] = [
     'Kept as a conflict copy, beside the newer text',
   ],
   ['addedAsDeleted', 'delete', formatEntryCount, 'Added to Recently deleted'],
-  ['thread', 'thread', (count) => formatCount(count, 'thread'), 'With their entries'],
-  ['photo', 'image', (count) => formatCount(count, 'photo'), 'At their saved quality'],
+  ['thread', 'thread', (count) => formatCount(count, 'thread'), 'Added or updated'],
+  ['photo', 'image', (count) => formatCount(count, 'photo'), 'Copied to this phone'],
   [
     'summary',
     'book',
     (count) => formatCount(count, 'monthly summary', 'monthly summaries'),
-    'As they were written',
+    'Added as written',
   ],
   [
     'dismissal',

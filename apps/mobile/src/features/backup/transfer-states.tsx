@@ -9,7 +9,7 @@ import { ProgressBar } from '@/shared/components/progress-bar';
 import { Screen } from '@/shared/components/screen';
 import { Text } from '@/shared/components/text';
 
-export const returnToBackupScreen = () => router.dismissTo('/settings/backup');
+const returnToBackupScreen = () => router.dismissTo('/settings/backup');
 export const openJournal = () => router.dismissTo('/');
 
 interface ProgressScreenProps {
