@@ -18,6 +18,8 @@ function consumeUrlParameter(name: string): string | null {
 }
 
 async function startPreview() {
+  // Loading the stand-ins registers their settings.
+  const services = createBrowserServices();
   await Promise.all([acquireTabLock(), loadDevSettings()]);
   for (const { name } of DEV_SETTINGS) {
     const value = consumeUrlParameter(name);
@@ -26,7 +28,7 @@ async function startPreview() {
   const seed = consumeUrlParameter('seed');
   if (consumeUrlParameter('devtools') !== null) openDevPanel();
 
-  registerApp(createBrowserServices(), async (context) => {
+  registerApp(services, async (context) => {
     mountDevPanel(await installDevTools(context, { loadsSampleJournal: seed === 'sample' }));
   });
 }

@@ -6,6 +6,10 @@ const { createCloudMiddleware } = tsx.require('./cloud/cloud-middleware.ts', mod
 const serveCloud = createCloudMiddleware();
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// Evaluates each module on first use instead of at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.cloud[\\/]/].flat();
 config.server.enhanceMiddleware = (serveBundles) => (request, response, next) =>
   serveCloud(request, response, () => serveBundles(request, response, next));

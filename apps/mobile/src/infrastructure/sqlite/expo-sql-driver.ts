@@ -1,22 +1,27 @@
 import type { SqlDriver, SqlValue } from '@weft/domain';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 const DATABASE_NAME = 'weft.db';
 
 export const expoSqlDriver: SqlDriver = {
   async open() {
     const database = await openDatabaseAsync(DATABASE_NAME);
+    /** Only SELECT statements: they are few, and a write would keep its bound text in memory. */
+    const cachedStatements = new Map<string, SQLiteStatement>();
     return {
       execute: (sql) => database.execAsync(sql),
       async query(sql, parameters) {
-        const statement = await database.prepareAsync(sql);
+        const statement = cachedStatements.get(sql) ?? (await database.prepareAsync(sql));
+        cachedStatements.delete(sql);
         try {
           const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([
             ...parameters,
           ]);
-          return await result.getAllAsync();
+          const rows = await result.getAllAsync();
+          if (sql.startsWith('select')) cachedStatements.set(sql, statement);
+          return rows;
         } finally {
-          await statement.finalizeAsync();
+          if (!cachedStatements.has(sql)) await statement.finalizeAsync();
         }
       },
       close: () => database.closeAsync(),
