@@ -5,7 +5,7 @@ import {
   type Draft,
   getNextUpdatedAt,
 } from '@weft/domain';
-import { chunk } from 'es-toolkit';
+import { chunk, differenceBy } from 'es-toolkit';
 
 import {
   findEntries,
@@ -23,9 +23,13 @@ const PURGE_BATCH_SIZE = 200;
 
 export function saveEntry(context: AppContext, draft: Draft): Promise<void> {
   return writeJournal(context, async (executor) => {
+    const changes = applyDraft(draft, await findEntry(executor, draft.id), context.clock.getTime());
+    // Another device can have created the same conflict copy, which may have been edited since.
+    const copyIds = changes.slice(1).map(({ id }) => id);
+    const storedCopies = copyIds.length > 0 ? await findEntries(executor, copyIds) : [];
     await saveEntries(
       executor,
-      applyDraft(draft, await findEntry(executor, draft.id), context.clock.getTime()),
+      differenceBy(changes, storedCopies, ({ id }) => id),
     );
   });
 }

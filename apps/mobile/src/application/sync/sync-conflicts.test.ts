@@ -78,6 +78,28 @@ it('keeps a version that arrives while the editor is open', async () => {
   await expectBodies(['Arrived', 'Typed']);
 });
 
+it('keeps an edited conflict copy when a second open editor derives the same copy', async () => {
+  const phoneDraft = await loadDraft(phone, entry.id);
+  const tabletDraft = await loadDraft(tablet, entry.id);
+  const laptop = await createDevice(store);
+  await syncDevices(laptop);
+  await editEntry(laptop, entry.id, { body: 'Arrived' });
+  await syncDevices(laptop, phone, tablet);
+  await saveEntry(phone, { ...phoneDraft, body: 'Phone' });
+  // Only the conflict copy is uploaded.
+  jest
+    .spyOn(phone.cloud.store, 'put')
+    .mockImplementationOnce(store.put)
+    .mockRejectedValueOnce(new CloudError('unreachable', 'Injected failure'));
+  await syncJournal(phone);
+  await syncDevices(tablet);
+  const copy = (await readPreviews(tablet)).find(({ conflictSourceId }) => conflictSourceId);
+  await editEntry(tablet, copy.id, { body: 'Edited copy' });
+  await saveEntry(tablet, { ...tabletDraft, body: 'Tablet' });
+
+  await expectBodies(['Edited copy', 'Phone', 'Tablet']);
+});
+
 it('keeps an edit that loses to a purge', async () => {
   await editEntry(phone, entry.id, { body: 'Edited' });
   await deleteEntry(tablet, entry.id);

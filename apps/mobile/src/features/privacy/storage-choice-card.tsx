@@ -17,7 +17,7 @@ export function StorageChoiceCard({ entryCount }: { entryCount: number }) {
   const hasChosen = usePreferences(({ systemBackupEnabled }) => systemBackupEnabled !== null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isSyncConnected = useIsSyncConnected();
-  if (hasChosen || isSyncConnected || entryCount < MIN_ENTRY_COUNT) return null;
+  if (hasChosen || isSyncConnected !== false || entryCount < MIN_ENTRY_COUNT) return null;
 
   function openSync() {
     setIsSheetOpen(false);
