@@ -2,7 +2,7 @@ import { createLibsqlDriver } from '../fakes/libsql-driver';
 import { createMemoryFileStore } from '../fakes/memory-file-store';
 
 /** Returns a SqlDriver and a FileStore whose calls are counted together; one can be made to fail. */
-export function createFaultInjector() {
+function createFaultInjector() {
   let remainingCallCount = Infinity;
   const wrapMethods = (target) =>
     Object.fromEntries(

@@ -16,7 +16,7 @@ const VARIANTS = {
   plain: { background: null, foreground: 'text' },
 } satisfies Record<string, { background: ColourToken | null; foreground: ColourToken }>;
 
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 interface ButtonProps extends Pick<
   TouchableProps,
