@@ -1,3 +1,4 @@
+export * from './bytes';
 export * from './calendar-date';
 export * from './draft-merge';
 export * from './entitlement';

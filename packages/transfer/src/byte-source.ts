@@ -1,5 +1,4 @@
 import type { PickedDocument } from '@weft/domain';
-import { sumBy } from 'es-toolkit';
 
 import { createRefusal } from './file-refusal';
 
@@ -9,16 +8,6 @@ const CHUNK_BYTE_COUNT = 1 << 15;
 
 export type ByteSource = Pick<PickedDocument, 'byteLength' | 'readBytes'>;
 export type ChunkConsumer = (chunk: Uint8Array) => Promise<void> | void;
-
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Serves consecutive small reads from one buffer, and rejects a read past the end of `source`. */
 export function createBufferedSource(source: ByteSource): ByteSource {

@@ -1,4 +1,6 @@
-import { concatenateBytes, parseJsonBytes } from '../byte-source';
+import { concatenateBytes } from '@weft/domain';
+
+import { parseJsonBytes } from '../byte-source';
 import { createRefusal } from '../file-refusal';
 import { assertWithinLimit } from '../limits';
 

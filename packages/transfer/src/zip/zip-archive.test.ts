@@ -1,8 +1,9 @@
 import { buildZip, createDocument } from '@test/support/transfer-files';
+import { concatenateBytes } from '@weft/domain';
 import fc from 'fast-check';
 import { strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
-import { concatenateBytes, createBufferedSource } from '../byte-source';
+import { createBufferedSource } from '../byte-source';
 import { openZipArchive } from './zip-reader';
 import {
   CENTRAL_HEADER,

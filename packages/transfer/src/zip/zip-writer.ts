@@ -1,7 +1,6 @@
-import type { FileWriter } from '@weft/domain';
+import { concatenateBytes, type FileWriter } from '@weft/domain';
 import { clamp } from 'es-toolkit';
 
-import { concatenateBytes } from '../byte-source';
 import { assertWithinLimit } from '../limits';
 import {
   CENTRAL_HEADER,

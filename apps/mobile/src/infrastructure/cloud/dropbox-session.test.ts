@@ -60,6 +60,24 @@ it('clears the credentials and requests their revocation on sign-out', async () 
   expect(server.requests.filter(({ url }) => url.includes('/files/'))).toEqual([]);
 });
 
+it('lists all files when the cursor is rejected with status 400', async () => {
+  await store.put(buildUploads(1));
+  server.interceptRequest = ({ url }) =>
+    url.endsWith('list_folder/continue') ? { status: 400, body: 'Invalid "cursor"' } : undefined;
+
+  expect(await store.list('invalid')).toMatchObject({
+    isReset: true,
+    changes: [{ path: 'entries/0' }],
+  });
+});
+
+it('sends Cache-Control: no-store with a download', async () => {
+  server.interceptRequest = jest.fn();
+  await store.get('entries/0');
+
+  expect(server.interceptRequest.mock.calls[0][0].headers['cache-control']).toBe('no-store');
+});
+
 it('maps lock contention in a batch to rateLimited', async () => {
   server.limits.isNamespaceLocked = true;
   await expect(store.put(buildUploads(2))).rejects.toMatchObject({ code: 'rateLimited' });

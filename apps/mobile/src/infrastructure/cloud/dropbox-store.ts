@@ -48,7 +48,9 @@ async function listDirectory(session: DropboxSession, absolutePath: string) {
 async function listChanges(session: DropboxSession, cursor: string | null) {
   if (cursor !== null) {
     const response = await callRpcRoute(session, 'list_folder/continue', { cursor });
-    if (!hasErrorTag(response, 'reset', 'not_found')) return parsePage(response, false);
+    // The cursor is the only argument, so status 400 also means that it is no longer valid.
+    const isCursorInvalid = response.status === 400 || hasErrorTag(response, 'reset', 'not_found');
+    if (!isCursorInvalid) return parsePage(response, false);
   }
   return listDirectory(session, '');
 }

@@ -1,4 +1,4 @@
-import type { CloudPutResult, CloudUpload } from '@weft/domain';
+import { type CloudPutResult, type CloudUpload, concatenateBytes } from '@weft/domain';
 import { sumBy, zip } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -12,7 +12,6 @@ import {
   parseResult,
 } from './dropbox-api';
 import type { DropboxSession } from './dropbox-session';
-import { concatenateBytes } from './http-client';
 
 /** fetch reports no upload progress, so a larger file is split and each part has its own timeout. */
 const MAX_REQUEST_BYTES = 256 * 1024;

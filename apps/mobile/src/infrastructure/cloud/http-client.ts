@@ -1,5 +1,5 @@
-import { CloudError, type CloudErrorCode } from '@weft/domain';
-import { attempt, debounce, sumBy } from 'es-toolkit';
+import { CloudError, type CloudErrorCode, concatenateBytes } from '@weft/domain';
+import { attempt, debounce } from 'es-toolkit';
 import type { z } from 'zod';
 
 export const CLOUD_REQUEST_TIMEOUT_MS = 15_000;
@@ -20,16 +20,6 @@ export interface HttpResponse {
   status: number;
   headers: Headers;
   bytes: Uint8Array;
-}
-
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 async function readResponse(response: Response, onProgress: () => void): Promise<HttpResponse> {
@@ -54,7 +44,14 @@ export function sendRequest({ url, headers, body }: HttpRequest): Promise<HttpRe
     }, CLOUD_REQUEST_TIMEOUT_MS);
 
     restartTimeout();
-    fetch(url, { method: 'POST', headers, body: body as BodyInit, signal: controller.signal })
+    fetch(url, {
+      method: 'POST',
+      // expo/fetch ignores the cache option, and Delete all data cannot clear the system's HTTP cache.
+      headers: { ...headers, 'Cache-Control': 'no-store' },
+      credentials: 'omit',
+      body: body as BodyInit,
+      signal: controller.signal,
+    })
       .then((response) => readResponse(response, restartTimeout))
       .finally(restartTimeout.cancel)
       .then(resolve, () => reject(new CloudError('unreachable', `The request to ${url} failed`)));
