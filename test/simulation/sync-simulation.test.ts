@@ -11,6 +11,7 @@ it(
   async () => {
     const { stdout } = await promisify(execFile)(process.execPath, [
       '--import=tsx',
+      '--max-semi-space-size=64',
       SCRIPT_PATH,
       String(RUN_COUNT),
     ]);
