@@ -58,6 +58,14 @@ it('uploads consecutive writes in one run', async () => {
   expect(store.files.size).toBe(3);
 });
 
+it('uploads a pending write at once on backgrounding', async () => {
+  await writeEntry();
+  device.events.emit('backgrounded');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(store.files.size).toBe(2);
+});
+
 it.each(['unreachable', 'serverError'])('retries %s with exponential backoff', async (code) => {
   const startTime = Date.now();
   const attemptSeconds = [];
@@ -105,6 +113,13 @@ it('makes no request after deleting the data of this device', async () => {
   expect(list).not.toHaveBeenCalled();
   expect(device.cloud.auth.accountId).toBeNull();
   expect(store.files.size).toBe(1);
+});
+
+it('erases the device and rejects when the token cannot be deleted', async () => {
+  jest.spyOn(device.cloud.auth, 'signOut').mockRejectedValueOnce(new Error('Injected failure'));
+  await expect(deleteAllData(device, 'device')).rejects.toThrow('Injected failure');
+
+  expect(await readPreviews(device)).toEqual([]);
 });
 
 it('erases an upload that was in flight when cloud deletion started', async () => {

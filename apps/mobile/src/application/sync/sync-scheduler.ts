@@ -88,6 +88,8 @@ export async function startSync(context: AppContext): Promise<void> {
     void reportRejection(context, refreshSyncStatus(context));
     scheduleUpload();
   });
+  // Timers stop in the background, where the upload would wait for the next foregrounding.
+  events.on('backgrounded', scheduleUpload.flush);
   events.on('foregrounded', () => void requestSync());
   events.on('dataErased', () => void reportRejection(context, disconnectSync(context)));
 

@@ -66,6 +66,6 @@ export async function deleteAllData(context: AppContext, scope: ErasureScope): P
       });
     });
   }
-  await disconnectSync(context);
-  await eraseDeviceData(context);
+  // A keychain failure must not leave the journal on the device.
+  await disconnectSync(context).finally(() => eraseDeviceData(context));
 }
