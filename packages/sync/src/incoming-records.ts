@@ -9,6 +9,7 @@ import {
   type KnownVersion,
   type RecordHistory,
 } from './record-history';
+import { mergeRestoredEntry } from './restored-entry-merge';
 import type { SyncTransaction } from './sync-storage';
 import { supersedeDeletion } from './version-order';
 
@@ -31,7 +32,9 @@ function resolveEntry(
   if (!history) {
     // Apart from a conflict copy, only a restore or an import creates a record that already exists.
     const isRestored = local.conflictSourceId === null && remote.conflictSourceId === null;
-    return mergeEntries(isRestored ? supersedeDeletion(local, remote) : local, remote);
+    return isRestored && local.deletedAt === null
+      ? mergeRestoredEntry(remote, local)
+      : mergeEntries(local, remote);
   }
   if (includesVersion(history, version)) return { entry: local, conflictCopy: null };
   return mergeEntries(local, remote, findCommonVersion(history, version)?.base);

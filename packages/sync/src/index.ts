@@ -1,7 +1,8 @@
 export { eraseCloudJournal } from './cloud-erasure';
-export { areEntriesEqual, mergeEntries } from './entry-merge';
+export { areEntriesEqual } from './entry-merge';
 export * from './record-format';
 export type { RecordHistory } from './record-history';
+export { mergeRestoredEntry } from './restored-entry-merge';
 export { runSync } from './sync-runner';
 export type {
   ListedFile,

@@ -135,6 +135,26 @@ it('lets records restored on a new device supersede their tombstones', async () 
   expect(await readEntry(phone, entry.id)).toMatchObject({ threadIds: [thread.id] });
 });
 
+it('keeps the edits of an entry that a new device imports again before connecting', async () => {
+  await editEntry(phone, entry.id, { body: 'Original, extended', moodScore: 5 });
+  await syncDevices(phone);
+  const importedAt = tablet.clock.time;
+  tablet = await createDevice(store);
+  await storeEntries(tablet, [{ ...entry, createdAt: importedAt, updatedAt: importedAt }]);
+
+  await expectBodies(['Original, extended']);
+  expect(await readEntry(phone, entry.id)).toMatchObject({ moodScore: 5 });
+});
+
+it('keeps the newer body of a deleted entry that a new device restores from a backup', async () => {
+  await editEntry(phone, entry.id, { body: 'Original, extended' });
+  await deleteEntry(phone, entry.id);
+  tablet = await createDevice(store);
+  await storeEntries(tablet, [entry]);
+
+  await expectBodies(['Original, extended']);
+});
+
 it('merges threads of the same name with their tags, also those of a third device', async () => {
   const otherEntry = buildEntry({ body: 'Other' });
   const laptop = await createDevice(store);

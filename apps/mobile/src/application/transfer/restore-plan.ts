@@ -1,7 +1,7 @@
 import type { Entry } from '@weft/domain';
 import {
   areEntriesEqual,
-  mergeEntries,
+  mergeRestoredEntry,
   mergeThreads,
   resolveThreadIds,
   supersedeDeletion,
@@ -41,14 +41,9 @@ export async function planThreadRestore(
 }
 
 function mergeBackupEntry(local: Entry | undefined, backupEntry: Entry) {
-  if (!local || backupEntry.deletedAt !== null) {
-    return { entry: local ?? backupEntry, conflictCopy: null };
-  }
-  // An entry in Recently deleted still has its edits, which can be newer than the backup.
-  const liveLocal = local.isPurged ? null : { ...local, deletedAt: null };
-  const { entry, conflictCopy } = mergeEntries(liveLocal, backupEntry);
-  const isTextLost = conflictCopy && !entry.body.includes(conflictCopy.body);
-  return { entry: supersedeDeletion(entry, local), conflictCopy: isTextLost ? conflictCopy : null };
+  return local && backupEntry.deletedAt === null
+    ? mergeRestoredEntry(local, backupEntry)
+    : { entry: local ?? backupEntry, conflictCopy: null };
 }
 
 function classifyChange(local: Entry | undefined, entry: Entry): EntryChange {
