@@ -16,6 +16,30 @@ it('keeps the previous content, and no partial file, when a write fails', async 
   expect(await expoFileStore.listFileNames('photos')).toEqual(['a.jpg']);
 });
 
+/** Rejects every move from `stepIndex` on, which leaves the files as a terminated process would. */
+async function interruptWrite(stepIndex) {
+  const { moveSync } = File.prototype;
+  let moveCount = 0;
+  const spy = jest.spyOn(File.prototype, 'moveSync');
+  spy.mockImplementation(function (destination, options) {
+    if (moveCount++ < stepIndex) return moveSync.call(this, destination, options);
+    if (options?.overwrite && destination.exists) destination.delete();
+    throw new Error('EIO');
+  });
+  await expect(expoFileStore.writeBytes(PATH, Uint8Array.of(2))).rejects.toThrow('EIO');
+  spy.mockRestore();
+}
+
+it.each([0, 1])('keeps the previous content when move %i is interrupted', async (stepIndex) => {
+  await interruptWrite(stepIndex);
+  expect(await expoFileStore.listFileNames('photos')).toContain('a.jpg');
+  await interruptWrite(stepIndex);
+  expect([...(await expoFileStore.readBytes(PATH))]).toEqual([1]);
+  await interruptWrite(stepIndex);
+  await expoFileStore.deletePath(PATH);
+  expect(await expoFileStore.listFileNames('photos')).toEqual([]);
+});
+
 it('deletes a directory tree and ignores a missing path', async () => {
   await expoFileStore.deletePath('photos');
   await expoFileStore.deletePath('photos');

@@ -5,6 +5,9 @@ import { Image } from 'expo-image';
 /** The directories under Paths.cache in which Expo modules leave copies of user content. */
 const MODULE_CACHE_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
 
+const PARTIAL_SUFFIX = '.partial';
+const PREVIOUS_SUFFIX = '.previous';
+
 // Paths.document is resolved on each call: the iOS container path changes between app updates.
 const getFile = (path: string) => new File(Paths.document, path);
 
@@ -19,18 +22,37 @@ function deleteIfPresent(root: Directory, path: string): void {
   if (exists) (isDirectory ? new Directory(root, path) : new File(root, path)).delete();
 }
 
+function listDirectory(path: string): string[] {
+  const directory = new Directory(Paths.document, path);
+  return directory.exists ? directory.list().map(({ name }) => name) : [];
+}
+
+/** Deletes the previous version of `path`, or restores it when writeBytes did not replace it. */
+function resolvePreviousFile(path: string): void {
+  const previousFile = getFile(path + PREVIOUS_SUFFIX);
+  if (!previousFile.exists) return;
+  if (getFile(path).exists) previousFile.delete();
+  else previousFile.moveSync(getFile(path));
+}
+
 export const expoFileStore: FileStore = {
   async readBytes(path) {
+    resolvePreviousFile(path);
     const file = getFile(path);
     return file.exists ? file.bytes() : null;
   },
   async writeBytes(path, bytes) {
-    const partialPath = `${path}.partial`;
+    const partialPath = path + PARTIAL_SUFFIX;
     try {
       const partialFile = createEmptyFile(partialPath);
       partialFile.write(bytes);
-      partialFile.moveSync(getFile(path), { overwrite: true });
+      // A move with `overwrite` is not atomic: both platforms delete the destination first.
+      const currentFile = getFile(path);
+      if (currentFile.exists)
+        currentFile.moveSync(getFile(path + PREVIOUS_SUFFIX), { overwrite: true });
+      partialFile.moveSync(getFile(path));
     } finally {
+      resolvePreviousFile(path);
       deleteIfPresent(Paths.document, partialPath);
     }
   },
@@ -40,10 +62,16 @@ export const expoFileStore: FileStore = {
   },
   hasFile: async (path) => getFile(path).exists,
   async listFileNames(path) {
-    const directory = new Directory(Paths.document, path);
-    return directory.exists ? directory.list().map(({ name }) => name) : [];
+    for (const name of listDirectory(path)) {
+      if (name.endsWith(PREVIOUS_SUFFIX))
+        resolvePreviousFile(`${path}/${name.slice(0, -PREVIOUS_SUFFIX.length)}`);
+    }
+    return listDirectory(path);
   },
-  deletePath: async (path) => deleteIfPresent(Paths.document, path),
+  async deletePath(path) {
+    for (const suffix of [PARTIAL_SUFFIX, PREVIOUS_SUFFIX, ''])
+      deleteIfPresent(Paths.document, path + suffix);
+  },
   getUri: async (path) => getFile(path).uri,
   async clearCache() {
     for (const name of MODULE_CACHE_DIRECTORIES) deleteIfPresent(Paths.cache, name);
