@@ -7,10 +7,17 @@ import { formatDate, formatTime, IS_24_HOUR_CLOCK } from '@/shared/formatting/da
 import type { DateTimeInputProps } from '@/shared/platform-context';
 import { useAppearance } from '@/shared/theme/appearance-context';
 
+/** Given a maximumDate without a minimumDate, the Android dialog clamps dates to 1970. */
+const MINIMUM_DATE = '1900-01-01';
+
 export function NativeDateTimeInput({ date, time, maximumDate, onChange }: DateTimeInputProps) {
   const { colours, isDark } = useAppearance();
   const pickerProps = {
     value: toInstant(date, time),
+    minimumDate: toInstant(
+      date < MINIMUM_DATE ? `${date.slice(0, 4)}-01-01` : MINIMUM_DATE,
+      '00:00',
+    ),
     maximumDate: toInstant(maximumDate, '23:59'),
     onValueChange(_event: unknown, instant: Date) {
       const { entryDate, entryTime } = toLocalDateTime(instant);

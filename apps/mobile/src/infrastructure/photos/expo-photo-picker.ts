@@ -4,9 +4,13 @@ import * as ImagePicker from 'expo-image-picker';
 const listUris = ({ assets }: ImagePicker.ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
 
 export const expoPhotoPicker: PhotoPicker = {
-  // The system's library picker needs no permission.
-  isDenied: async (source) =>
-    source === 'camera' && (await ImagePicker.getCameraPermissionsAsync()).status === 'denied',
+  async isDenied(source) {
+    // The system's library picker needs no permission.
+    if (source === 'library') return false;
+    // On Android, `status` is also 'denied' after a one-time grant has expired.
+    const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+    return !granted && !canAskAgain;
+  },
   async pickPhotos(source, maxCount) {
     if (source === 'library') {
       return listUris(

@@ -20,10 +20,21 @@ describe('expoPhotoPicker', () => {
 
   it('does not open a denied camera', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-    ImagePicker.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied' });
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValue({
+      status: 'denied',
+      canAskAgain: false,
+    });
     expect(await expoPhotoPicker.pickPhotos('camera', 1)).toEqual([]);
     expect(await expoPhotoPicker.isDenied('camera')).toBe(true);
     expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  });
+
+  it('offers the camera while the system can prompt again', async () => {
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValue({
+      status: 'denied',
+      canAskAgain: true,
+    });
+    expect(await expoPhotoPicker.isDenied('camera')).toBe(false);
   });
 
   it.each([

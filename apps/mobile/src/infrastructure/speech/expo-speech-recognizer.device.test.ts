@@ -15,10 +15,11 @@ const isAndroid = Platform.OS === 'android';
 function setUpDevice({
   onDeviceLocales = ['en-US', 'de-DE', 'de-AT'],
   status = 'granted',
+  canAskAgain = false,
   apiLevel = 33,
 } = {}) {
   const handlers = new Map();
-  const getPermission = async () => ({ status, granted: status === 'granted' });
+  const getPermission = async () => ({ status, canAskAgain, granted: status === 'granted' });
   const locales = ['en-US', 'de-DE', 'de-AT'];
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
   devicePrivacyModule.supportsOnDeviceRecognition = async (locale) =>
@@ -32,6 +33,7 @@ function setUpDevice({
     requestMicrophonePermissionsAsync: jest.fn(getPermission),
     androidTriggerOfflineModelDownload: jest.fn(),
     start: jest.fn(),
+    abort: jest.fn(),
     addListener(name, handler) {
       handlers.set(name, handler);
       return { remove: () => handlers.delete(name) };
@@ -55,7 +57,6 @@ it('recognizes the device locale on the device and joins the final results', asy
     handlers.get('result')({ results: [{ transcript }], isFinal });
   }
   handlers.get('error')({ error: 'audio-capture' });
-  handlers.get('end')();
   expect(listener.onTranscript.mock.calls.flat()).toEqual([
     'Gut',
     'Guten Tag.',
@@ -81,7 +82,20 @@ it('reports a denied microphone without starting', async () => {
   expect(speechModule.start).not.toHaveBeenCalled();
 });
 
+it('ends without a failure when there was no speech', async () => {
+  const { handlers, listener } = setUpDevice();
+  await expoSpeechRecognizer.startRecognition(listener);
+  handlers.get('error')({ error: 'no-speech' });
+  handlers.get('end')();
+  expect(listener.onEnd.mock.calls).toEqual([[false]]);
+});
+
 if (isAndroid) {
+  it('is available while the system can prompt again', async () => {
+    setUpDevice({ status: 'denied', canAskAgain: true });
+    expect(await expoSpeechRecognizer.getAvailability()).toBe('available');
+  });
+
   it('is unsupported before Android 13', async () => {
     const { listener } = setUpDevice({ apiLevel: 32 });
     expect(await expoSpeechRecognizer.startRecognition(listener)).toBe('unsupported');

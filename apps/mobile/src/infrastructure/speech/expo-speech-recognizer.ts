@@ -16,8 +16,11 @@ const NON_FAILURE_CODES = ['aborted', 'no-speech', 'speech-timeout'];
 
 function startNativeRecognition(languageTag: string, listener: RecognitionListener): Recognition {
   let finalTranscript = '';
-  let hasFailed = false;
   const removeListeners = () => subscriptions.forEach((subscription) => subscription.remove());
+  function endRecognition(hasFailed: boolean) {
+    removeListeners();
+    listener.onEnd(hasFailed);
+  }
   const subscriptions: { remove(): void }[] = [
     // In continuous mode each result covers only the speech after the previous final result.
     speechModule.addListener('result', ({ results, isFinal }) => {
@@ -32,13 +35,13 @@ function startNativeRecognition(languageTag: string, listener: RecognitionListen
     speechModule.addListener('volumechange', ({ value }) =>
       listener.onLevel(clamp(value / MAX_VOLUME, 0, 1)),
     ),
+    // On iOS, no 'end' event follows a failure to create the recognizer.
     speechModule.addListener('error', ({ error }) => {
-      hasFailed = !NON_FAILURE_CODES.includes(error);
+      if (NON_FAILURE_CODES.includes(error)) return;
+      endRecognition(true);
+      speechModule.abort();
     }),
-    speechModule.addListener('end', () => {
-      removeListeners();
-      listener.onEnd(hasFailed);
-    }),
+    speechModule.addListener('end', () => endRecognition(false)),
   ];
 
   speechModule.start({
@@ -62,9 +65,9 @@ export const expoSpeechRecognizer: SpeechRecognizer = {
   async getAvailability() {
     const locale = await findOnDeviceLocale();
     if (!locale?.isInstalled) return locale ? 'languageMissing' : 'unsupported';
-    return (await speechModule.getMicrophonePermissionsAsync()).status === 'denied'
-      ? 'denied'
-      : 'available';
+    // On Android, `status` is also 'denied' after a one-time grant has expired.
+    const { granted, canAskAgain } = await speechModule.getMicrophonePermissionsAsync();
+    return granted || canAskAgain ? 'available' : 'denied';
   },
   async requestLanguageDownload() {
     const locale = await findOnDeviceLocale();
