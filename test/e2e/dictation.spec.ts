@@ -1,4 +1,5 @@
 import { expect, test } from '../support/app-driver';
+import { backgroundAndReturn } from '../support/app-state';
 
 test.beforeEach(async ({ app }) => {
   await app.openJournal();
@@ -26,7 +27,7 @@ test('dictation inserts at the caret; Cancel removes only the dictated text', as
   page,
 }) => {
   await app.getBodyInput().fill('Before. After.');
-  for (const _ of ' After.') await page.keyboard.press('ArrowLeft');
+  for (let count = 0; count < ' After.'.length; count++) await page.keyboard.press('ArrowLeft');
   await app.pressButton('Dictate');
   await expect(app.getBodyInput()).toHaveValue(/^Before\. Walked home.* After\.$/);
   await app.pressButton('Stop dictation');
@@ -38,12 +39,17 @@ test('dictation inserts at the caret; Cancel removes only the dictated text', as
   await expect(app.getBodyInput()).toHaveValue(expectedBody);
 });
 
-test('typing ends dictation and keeps the typed text', async ({ app }) => {
+test('typing or backgrounding ends dictation and keeps the text', async ({ app, page }) => {
   await app.pressButton('Dictate');
   await expect(app.getBodyInput()).toHaveValue(/^Walked/);
   await app.getBodyInput().pressSequentially('#1');
   await expect(app.getButton('Dictate')).toBeVisible();
   await expect(app.getBodyInput()).toHaveValue(/#1/);
+
+  await app.pressButton('Dictate');
+  await expect(app.getButton('Stop dictation')).toBeVisible();
+  await backgroundAndReturn(page);
+  await expect(app.getButton('Dictate')).toBeVisible();
 });
 
 test('dictation explains a missing or unsupported on-device language', async ({ app, page }) => {

@@ -15,16 +15,34 @@ export function useIsLocked(): boolean {
   return usePreferences(({ appLockEnabled }) => appLockEnabled) && !isAuthenticated;
 }
 
-/** Runs `showPrompt`, which opens system UI that Android reports as leaving the app. */
-export async function runWithoutLocking<Result>(
-  showPrompt: () => Promise<Result>,
-): Promise<Result> {
+function waitForAuthentication(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useIsAuthenticated.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+async function deferLocking<Result>(showPrompt: () => Promise<Result>): Promise<Result> {
   systemPromptCount++;
   try {
     return await showPrompt();
   } finally {
     systemPromptCount--;
   }
+}
+
+/**
+ * Runs `showPrompt`, which opens system UI that Android reports as leaving the app. While the app is
+ * locked it waits, because a share sheet would appear above the lock screen.
+ */
+export async function runWithoutLocking<Result>(
+  showPrompt: () => Promise<Result>,
+): Promise<Result> {
+  if (usePreferences.getState().appLockEnabled && !useIsAuthenticated.getState())
+    await waitForAuthentication();
+  return deferLocking(showPrompt);
 }
 
 export function watchAppLock({ clock, events }: AppContext): void {
@@ -35,15 +53,15 @@ export function watchAppLock({ clock, events }: AppContext): void {
     lockIfDue();
   });
   events.on('foregrounded', () => {
-    // Only a deferred lock is applied here, so a passcode prompt that has just succeeded stands.
-    if (Number.isFinite(lockTime)) lockIfDue();
+    lockIfDue();
     lockTime = Infinity;
   });
 }
 
 /** Also unlocks when the device passcode has been removed, which itself required the passcode. */
 export async function unlockApp({ deviceAuthenticator }: AppContext): Promise<void> {
-  if ((await deviceAuthenticator.authenticate()) !== 'rejected')
+  // A success can arrive after the user has left the app. The deferred lock then limits its duration.
+  if ((await deferLocking(() => deviceAuthenticator.authenticate())) !== 'rejected')
     useIsAuthenticated.setState(true, true);
 }
 

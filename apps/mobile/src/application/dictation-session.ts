@@ -24,7 +24,10 @@ interface DictationOptions {
   onEnd(hasFailed: boolean): void;
 }
 
-/** Inserts the live transcript at `caretOffset`. Typing ends the session, so it never replaces typed text. */
+/**
+ * Inserts the live transcript at `caretOffset`. Backgrounding ends the session. So does typing,
+ * which is why it never replaces typed text.
+ */
 export async function startDictation(
   context: AppContext,
   { draftSession, caretOffset, onEnd }: DictationOptions,
@@ -48,6 +51,7 @@ export async function startDictation(
   function endSession(hasFailed: boolean) {
     recognition = undefined;
     unsubscribe?.();
+    context.events.off('backgrounded', abortDictation);
     onEnd(hasFailed);
   }
 
@@ -80,6 +84,7 @@ export async function startDictation(
   // The user may have typed while the recognizer was starting.
   typedBody = dictatedBody = getBody();
   unsubscribe = draftSession.store.subscribe(() => getBody() !== dictatedBody && abortDictation());
+  context.events.on('backgrounded', abortDictation);
   return {
     store,
     abortDictation,

@@ -6,16 +6,13 @@ import type { Services } from './services';
 
 /** Passes the privacy preferences to their adapters, now and whenever one of them changes. */
 export function watchPrivacyPreferences(services: Services): () => void {
-  const { crashReporter, deviceAuthenticator, systemBackup } = services;
+  const { crashReporter, systemBackup } = services;
 
   function applyChanges(
-    { analyticsEnabled, appLockEnabled, systemBackupEnabled }: Preferences,
+    { analyticsEnabled, systemBackupEnabled }: Preferences,
     previous?: Preferences,
   ) {
     crashReporter.setEnabled(analyticsEnabled);
-    if (appLockEnabled !== previous?.appLockEnabled) {
-      void reportRejection(services, deviceAuthenticator.setSnapshotProtection(appLockEnabled));
-    }
     if (systemBackup && systemBackupEnabled !== previous?.systemBackupEnabled) {
       void reportRejection(services, systemBackup.setJournalIncluded(systemBackupEnabled === true));
     }

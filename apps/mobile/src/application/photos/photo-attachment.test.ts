@@ -49,3 +49,15 @@ it('reports a failed photo write, keeps the text and deletes the picker’s orig
   ]);
   expect(await context.fileStore.hasFile('cache/original.jpg')).toBe(false);
 });
+
+it('deletes the picker’s original that a terminated process left in the cache', async () => {
+  const { context, session } = await openEditor({ takePendingPhotos: async () => [] }, {});
+  await new Promise((resolve) => {
+    context.photoPicker.pickPhotos = () => new Promise(() => resolve());
+    attachPhotos(context, session, 'library');
+  });
+  await context.fileStore.writeBytes('cache/original.jpg', new Uint8Array(1));
+
+  await recoverPickedPhotos(context);
+  expect(await context.fileStore.hasFile('cache/original.jpg')).toBe(false);
+});

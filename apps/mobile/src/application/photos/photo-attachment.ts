@@ -30,7 +30,7 @@ async function storePickedPhotos(
     }
   }
   // The picker's originals still have their EXIF data.
-  if (uris.length > 0) await reportRejection(context, context.fileStore.clearCache());
+  await reportRejection(context, context.fileStore.clearCache());
   return { photos, failure };
 }
 
@@ -54,7 +54,7 @@ export async function attachPhotos(
     if (session.isClosed()) await releasePhotos(context, photos);
     return failure;
   } finally {
-    await refreshPermissions(context);
+    void refreshPermissions(context);
     await reportRejection(context, fileStore.deletePath(PICKER_DRAFT_PATH));
   }
 }

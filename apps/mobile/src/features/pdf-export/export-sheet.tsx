@@ -2,6 +2,7 @@ import type { Thread } from '@weft/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppContext } from '@/application/app-context';
+import { runWithoutLocking } from '@/application/app-lock';
 import type { PdfProgress } from '@/application/pdf-export/pdf-use-cases';
 import { DocumentTooLargeError } from '@/application/pdf-export/photo-embedding';
 import { useJournalFont } from '@/features/appearance';
@@ -51,7 +52,7 @@ export function ExportSheet({ thread, onClose }: { thread: Thread; onClose(): vo
       const { createBookPdf } = await import('./book-pdf');
       const request = { thread, font, moodPack, signal, onProgress: setProgress };
       const pdf = await createBookPdf(context, request);
-      if (!signal.aborted) pdf.sharePdf().catch(showFailure);
+      if (!signal.aborted) runWithoutLocking(() => pdf.sharePdf()).catch(showFailure);
     } catch (error) {
       if (!signal.aborted) showFailure(error);
     }

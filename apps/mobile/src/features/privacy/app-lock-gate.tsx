@@ -1,17 +1,33 @@
+import { noop } from 'es-toolkit';
 import { type ReactNode, useEffect } from 'react';
-import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { useAppContext } from '@/application/app-context';
+import { reportRejection, useAppContext } from '@/application/app-context';
 import { unlockApp, useIsLocked } from '@/application/app-lock';
+import { usePreferences } from '@/application/preferences-store';
 import { useAction } from '@/application/query-hooks';
 import { Button } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
 import { Column } from '@/shared/components/layout';
 import { Screen } from '@/shared/components/screen';
+import { useHardwareBack } from '@/shared/navigation';
+
+/** Runs on each mount, because Android sets it per activity and a new activity remounts the app. */
+function useSnapshotProtection(): void {
+  const context = useAppContext();
+  const isEnabled = usePreferences(({ appLockEnabled }) => appLockEnabled);
+  useEffect(() => {
+    if (!isEnabled) return;
+    void reportRejection(context, context.deviceAuthenticator.setSnapshotProtection(true));
+    // Rejects when the activity has already been destroyed.
+    return () => void context.deviceAuthenticator.setSnapshotProtection(false).catch(noop);
+  }, [context, isEnabled]);
+}
 
 /** Hides `children` while the app is locked. They stay mounted, so no draft or navigation state is lost. */
 export function AppLockGate({ children }: { children: ReactNode }) {
   const isLocked = useIsLocked();
+  useSnapshotProtection();
   return (
     <>
       <Column
@@ -31,9 +47,17 @@ function LockScreen() {
   const { events } = useAppContext();
   const { mutate: requestUnlock, isPending, isError } = useAction(unlockApp, null);
 
-  // Prompts once per lock: closing the prompt also counts as foregrounding.
+  useHardwareBack(() => BackHandler.exitApp());
+
+  // A deep link can focus a hidden field, whose text the keyboard would show as suggestions.
   useEffect(() => {
     Keyboard.dismiss();
+    const subscription = Keyboard.addListener('keyboardDidShow', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, []);
+
+  // Prompts once per lock: closing the prompt also counts as foregrounding.
+  useEffect(() => {
     function promptOnce() {
       events.off('foregrounded', promptOnce);
       requestUnlock();

@@ -19,6 +19,9 @@ function buildError() {
   return Object.assign(error, { body: CANARY });
 }
 
+const defaultErrorHandler = jest.fn();
+ErrorUtils.setGlobalHandler(defaultErrorHandler);
+
 afterEach(() => Sentry.close());
 
 it('sends each error without its message, cause, stack text or extra data', async () => {
@@ -67,4 +70,14 @@ it('drops an undeliverable event without throwing or retrying', async () => {
   reporter.reportError(buildError());
   await Sentry.flush();
   expect(send).toHaveBeenCalledTimes(1);
+});
+
+it('reports an uncaught error once after opting out and in again', async () => {
+  const { reporter, send } = createCapturingReporter();
+  for (const isEnabled of [true, false, true]) reporter.setEnabled(isEnabled);
+  await ErrorUtils.getGlobalHandler()(buildError(), false);
+  await Sentry.flush();
+  expect(send).toHaveBeenCalledTimes(1);
+  expect(JSON.stringify(send.mock.calls)).not.toContain(CANARY);
+  expect(defaultErrorHandler).toHaveBeenCalledTimes(1);
 });
