@@ -109,6 +109,11 @@ describe('purchaseSubscription', () => {
     expect(getTier()).toBe('free');
   });
 
+  it('starts one purchase for concurrent calls', async () => {
+    await Promise.all([purchaseSubscription(context), purchaseSubscription(context)]);
+    expect(billing.purchase).toHaveBeenCalledTimes(1);
+  });
+
   it('supersedes a check that completed while the purchase sheet was open', async () => {
     const response = deferResponse(billing.purchase);
     const purchase = purchaseSubscription(context);

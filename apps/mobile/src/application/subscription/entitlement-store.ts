@@ -67,11 +67,19 @@ export async function startEntitlementChecks(context: AppContext): Promise<void>
 // Neither call below has a timeout, because the store waits for the user. Access that they grant
 // is numbered on arrival, so it supersedes the checks that began while the store's sheet was open.
 
-export async function purchaseSubscription(context: AppContext): Promise<PurchaseResult['status']> {
+async function requestPurchase(context: AppContext): Promise<PurchaseResult['status']> {
   const result = await runWithoutLocking(() => context.billing.purchase());
   if (result.status === 'purchased')
     await cacheEntitlement(context, result.entitlement, ++latestSequenceNumber);
   return result.status;
+}
+
+let activePurchase: Promise<PurchaseResult['status']> | undefined;
+
+/** A call during a purchase returns that purchase, so a double tap opens one store sheet. */
+export function purchaseSubscription(context: AppContext): Promise<PurchaseResult['status']> {
+  activePurchase ??= requestPurchase(context).finally(() => (activePurchase = undefined));
+  return activePurchase;
 }
 
 export async function restorePurchases(context: AppContext): Promise<Tier> {

@@ -20,13 +20,17 @@ export function AboutScreen() {
         your days stand in a row, and your stories run through them.
       </Text>
       <ListGroup>
-        <ListRow icon="shield" title="Privacy" onPress={() => router.push('/settings/privacy')} />
-        <ListRow icon="document" title="Terms" onPress={() => router.push('/terms')} />
+        <ListRow
+          icon="shield"
+          title="Privacy"
+          onPress={() => router.navigate('/settings/privacy')}
+        />
+        <ListRow icon="document" title="Terms" onPress={() => router.navigate('/terms')} />
         <ListRow
           icon="book"
           title="Licences"
           subtitle="Open-source software, fonts and data"
-          onPress={() => router.push('/settings/licences')}
+          onPress={() => router.navigate('/settings/licences')}
         />
       </ListGroup>
     </Screen>

@@ -95,7 +95,7 @@ export function PaywallScreen() {
 
 function FooterLink({ label, path }: { label: string; path: string }) {
   return (
-    <Touchable role="link" label={label} style={styles.link} onPress={() => router.push(path)}>
+    <Touchable role="link" label={label} style={styles.link} onPress={() => router.navigate(path)}>
       <Text
         variant="label"
         colour="textSecondary"
