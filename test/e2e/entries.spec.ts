@@ -1,4 +1,5 @@
 import { buildJournal, expect, test } from '../support/app-driver';
+import { backgroundAndReturn } from '../support/app-state';
 
 const EMPTY_FEED_TEXT = 'No entries yet — tap + to write your first.';
 
@@ -79,7 +80,7 @@ test('keeps separate drafts on each exit and leaves the saved entry unchanged', 
   await app.getRows().click();
   await app.pressButton('Edit entry');
   await app.getBodyInput().fill('Edited text');
-  await app.pressButton('Close');
+  await app.getButton('Close').evaluate((button) => [button.click(), button.click()]);
   await app.pressButton('Back');
   await app.pressButton('New entry');
   await app.getBodyInput().fill('Second draft');
@@ -93,6 +94,24 @@ test('keeps separate drafts on each exit and leaves the saved entry unchanged', 
   await expect(app.getButton(/^Resume/)).toHaveText([/Edited text/]);
 });
 
+test('without the timer, backgrounding writes the draft and a failed write on exit is shown', async ({
+  app,
+  page,
+}) => {
+  await app.openJournal();
+  await page.evaluate(() => void (globalThis.setInterval = () => 0));
+  await app.pressButton('New entry');
+  await app.getBodyInput().fill('First version');
+  await backgroundAndReturn(page);
+  await expect(app.getText('Draft saved')).toBeVisible();
+
+  await app.configure({ storageFault: 'full' });
+  await app.getBodyInput().fill('Second version');
+  await page.goBack();
+  await expect(app.getText('Your latest writing couldn’t be saved')).toBeVisible();
+  await expect(app.getButton(/^Resume/)).toHaveText([/First version/]);
+});
+
 test('a failed write keeps the text, says so and succeeds on retry', async ({ app, page }) => {
   await app.openJournal();
   await app.configure({ storageFault: 'full' });
@@ -101,6 +120,7 @@ test('a failed write keeps the text, says so and succeeds on retry', async ({ ap
   await app.pressButton('Save');
   await expect(page.getByRole('alert')).toContainText('Your entry couldn’t be saved');
 
+  await backgroundAndReturn(page);
   await expect(app.getText('Draft not saved')).toBeVisible();
   await app.pressButton('Close');
   await app.confirmDialog('Keep editing');

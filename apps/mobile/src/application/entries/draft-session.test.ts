@@ -1,14 +1,19 @@
 import { expectAtomicOperation } from '@test/support/fault-injection';
 import {
   buildEntry,
+  buildThreadInput,
   createTestContext,
   readEntry,
   readPreviews,
   storeEntries,
 } from '@test/support/test-context';
+import { setTimeZoneForSuite } from '@test/support/time-zones';
 import { deriveId, getPhotoPath } from '@weft/domain';
 
+import { listDayStatistics } from '@/infrastructure/database/statistics-repository';
+
 import { storePhoto } from '../photos/photo-files';
+import { createThread, deleteThread } from '../threads/thread-use-cases';
 import { readDraftFiles } from './draft-files';
 import { createDraftSession } from './draft-session';
 import { createDraft, loadDraft } from './draft-use-cases';
@@ -90,6 +95,30 @@ it.each([
   session.updateDraft({ entryTime: '09:00' });
   await session.saveDraft();
   expect(await readEntry(context, entry.id)).toMatchObject({ body, entryTime: '09:00' });
+});
+
+it('does not tag a thread that was deleted while the draft named it', async () => {
+  const { context, entry, session } = await openSavedEntry();
+  const thread = await createThread(context, buildThreadInput('Pottery'));
+  session.updateDraft({ threadIds: [thread.id] });
+  await deleteThread(context, thread.id);
+  await session.saveDraft();
+  expect(await readEntry(context, entry.id)).toMatchObject({ threadIds: [] });
+});
+
+describe('after a time zone change', () => {
+  setTimeZoneForSuite('Pacific/Pago_Pago');
+
+  it('keeps the date, time and offset of an edited entry', async () => {
+    const dateTime = { entryDate: '2027-01-20', entryTime: '00:30', utcOffsetMinutes: 840 };
+    const { context, entry, session } = await openSavedEntry(dateTime);
+    session.updateDraft({ body: 'Edited' });
+    await session.saveDraft();
+    expect(await readEntry(context, entry.id)).toMatchObject({ ...dateTime, body: 'Edited' });
+    expect(
+      await context.database.read((executor) => listDayStatistics(executor, {})),
+    ).toMatchObject([{ date: dateTime.entryDate }]);
+  });
 });
 
 it('ignores an entryDate after today', async () => {

@@ -5,14 +5,16 @@ import {
   type Draft,
   getNextUpdatedAt,
 } from '@weft/domain';
-import { chunk, differenceBy } from 'es-toolkit';
+import { chunk, differenceBy, filterAsync } from 'es-toolkit';
 
+import type { Executor } from '@/infrastructure/database/database';
 import {
   findEntries,
   findEntry,
   listPurgeableEntryIds,
   saveEntries,
 } from '@/infrastructure/database/entry-repository';
+import { findThread } from '@/infrastructure/database/thread-repository';
 
 import { type AppContext, reportRejection, writeJournal } from '../app-context';
 import { deleteUnreferencedPhotos } from '../photos/photo-files';
@@ -21,9 +23,26 @@ import { discardDraft } from './draft-use-cases';
 
 const PURGE_BATCH_SIZE = 200;
 
+/** Keeps an unknown threadId, because sync can deliver an entry before its thread. */
+async function removeDeletedThreads(executor: Executor, draft: Draft): Promise<Draft> {
+  const threadIds = await filterAsync(
+    draft.threadIds,
+    async (threadId) => {
+      const thread = await findThread(executor, threadId);
+      return !thread || thread.deletedAt === null;
+    },
+    { concurrency: 1 },
+  );
+  return { ...draft, threadIds };
+}
+
 export function saveEntry(context: AppContext, draft: Draft): Promise<void> {
   return writeJournal(context, async (executor) => {
-    const changes = applyDraft(draft, await findEntry(executor, draft.id), context.clock.getTime());
+    const changes = applyDraft(
+      await removeDeletedThreads(executor, draft),
+      await findEntry(executor, draft.id),
+      context.clock.getTime(),
+    );
     // Another device can have created the same conflict copy, which may have been edited since.
     const copyIds = changes.slice(1).map(({ id }) => id);
     const storedCopies = copyIds.length > 0 ? await findEntries(executor, copyIds) : [];

@@ -7,25 +7,24 @@ import { type SessionProps, useDraftField } from './use-draft-session';
 
 interface BodyInputProps extends SessionProps {
   autoFocus: boolean;
-  onFocusChange(isFocused: boolean): void;
+  onFocus(): void;
+  onBlur(): void;
   onCaretMove(offset: number): void;
 }
 
 /** Scrolls its own text, which keeps the caret above the keyboard. */
-export function BodyInput({ session, autoFocus, onFocusChange, onCaretMove }: BodyInputProps) {
+export function BodyInput({ session, onCaretMove, ...props }: BodyInputProps) {
   return (
     <TextInput
+      {...props}
       testID="entry-body-input"
       label="Entry text"
       placeholder="What happened today?"
       variant="editor"
       multiline
-      autoFocus={autoFocus}
       value={useDraftField(session, 'body')}
       onChangeText={(body) => session.updateDraft({ body })}
       onSelectionChange={({ nativeEvent }) => onCaretMove(nativeEvent.selection.end)}
-      onFocus={() => onFocusChange(true)}
-      onBlur={() => onFocusChange(false)}
       style={styles.input}
     />
   );

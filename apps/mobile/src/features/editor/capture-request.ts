@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 export type Capture = 'dictation' | 'camera';
 
@@ -10,9 +11,17 @@ export function openEditorWithCapture(capture: Capture): void {
   router.navigate('/entry/new');
 }
 
-/** Returns the capture that the opening editor should start, once. */
-export function takeRequestedCapture(): Capture | undefined {
-  const capture = requestedCapture;
+function clearRequestedCapture(): void {
   requestedCapture = undefined;
+}
+
+/** Returns the capture that was requested when the calling editor mounted. */
+export function useRequestedCapture(): Capture | undefined {
+  const [capture] = useState(requestedCapture);
+  useEffect(() => {
+    clearRequestedCapture();
+    // A double tap repeats the request after the mount. It must not reach the next editor.
+    return clearRequestedCapture;
+  }, []);
   return capture;
 }

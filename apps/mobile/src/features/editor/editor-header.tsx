@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { Button } from '@/shared/components/button';
@@ -15,6 +16,7 @@ interface EditorHeaderProps extends SessionProps {
 }
 
 export function EditorHeader({ session, isBusy, onSave }: EditorHeaderProps) {
+  const navigation = useNavigation();
   const isNewEntry = useDraftField(session, 'base') === null;
   const fileStatus = useStore(session.store, (state) => state.fileStatus);
   useExitConfirmation(
@@ -24,6 +26,8 @@ export function EditorHeader({ session, isBusy, onSave }: EditorHeaderProps) {
 
   async function flushAndClose() {
     const nextFileStatus = await session.flushDraft();
+    // A second tap during the write would otherwise also close the screen below.
+    if (!navigation.isFocused()) return;
     // After a first failure the editor stays open and shows it. Closing again asks for confirmation.
     if (nextFileStatus !== 'failed' || fileStatus === 'failed') closeScreen();
   }

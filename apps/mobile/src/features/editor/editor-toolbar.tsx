@@ -3,6 +3,7 @@ import { MIN_TOUCH_SIZE, PAGE_PADDING, radius, spacing } from '@weft/tokens';
 import type { ReactNode } from 'react';
 import { Keyboard, type ViewProps } from 'react-native';
 
+import { useThreads } from '@/application/threads/thread-queries';
 import { Icon } from '@/shared/components/icon';
 import { Row } from '@/shared/components/layout';
 import { Text } from '@/shared/components/text';
@@ -50,7 +51,8 @@ export function EditorToolbar({ session, showsDetails, children }: EditorToolbar
 function DetailsButton({ session }: SessionProps) {
   const styles = useStyles();
   const mood = useDraftMood(session);
-  const threadCount = useDraftField(session, 'threadIds').length;
+  const threadIds = useDraftField(session, 'threadIds');
+  const threadCount = useThreads().filter(({ id }) => threadIds.includes(id)).length;
   return (
     <Touchable
       label={`Choose mood and threads: ${mood?.label ?? 'no mood'}, ${formatCount(threadCount, 'thread')}`}

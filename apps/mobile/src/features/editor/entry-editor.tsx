@@ -22,7 +22,7 @@ import { EditorNotice } from './editor-notice';
 import { EditorToolbar } from './editor-toolbar';
 import { MoodPicker } from './mood-picker';
 import { PhotoStrip } from './photo-strip';
-import { ThreadPicker } from './thread-picker';
+import { ThreadHintBar, ThreadPicker } from './thread-picker';
 import { useDictation } from './use-dictation';
 import { useDraftSession } from './use-draft-session';
 import { usePhotoAttachment } from './use-photo-attachment';
@@ -42,8 +42,11 @@ export function EntryEditor({ initialDraft, capture }: EntryEditorProps) {
     () => caretOffsetRef.current,
   );
   const attachment = usePhotoAttachment(session);
-  const [isBodyFocused, setIsBodyFocused] = useState(false);
-  const isCollapsed = useKeyboardState(({ isVisible }) => isVisible) && isBodyFocused;
+  const detailsRef = useRef<ScrollView>(null);
+  const [focusedField, setFocusedField] = useState<'body' | 'threadName' | null>(null);
+  const keyboardTarget = useKeyboardState(({ isVisible }) => isVisible) ? focusedField : null;
+  const isCollapsed = keyboardTarget === 'body';
+  const isNamingThread = keyboardTarget === 'threadName';
 
   const { addPhotos } = attachment;
   useEffect(() => {
@@ -60,6 +63,10 @@ export function EntryEditor({ initialDraft, capture }: EntryEditorProps) {
         closeScreen();
       },
     });
+  }
+
+  function revealThreadName() {
+    if (isNamingThread) detailsRef.current?.scrollToEnd({ animated: false });
   }
 
   const header = (
@@ -81,22 +88,28 @@ export function EntryEditor({ initialDraft, capture }: EntryEditorProps) {
       <BodyInput
         session={session}
         autoFocus={initialDraft.base === null && !capture}
-        onFocusChange={setIsBodyFocused}
+        onFocus={() => setFocusedField('body')}
+        onBlur={() => setFocusedField((field) => (field === 'body' ? null : field))}
         onCaretMove={(offset) => (caretOffsetRef.current = offset)}
       />
       <ScrollView
+        ref={detailsRef}
         keyboardShouldPersistTaps="handled"
+        onLayout={revealThreadName}
+        onContentSizeChange={revealThreadName}
         style={[styles.details, isCollapsed && styles.hidden]}
-        contentContainerStyle={styles.detailsContent}
+        contentContainerStyle={[styles.detailsContent, isNamingThread && styles.aboveKeyboard]}
       >
         <PhotoStrip session={session} attachment={attachment} />
         <MoodPicker session={session} />
-        <ThreadPicker session={session} />
-        <PermissionNotice />
+        <Column onFocus={() => setFocusedField('threadName')}>
+          <ThreadPicker session={session} />
+        </Column>
+        {!isNamingThread && <PermissionNotice />}
       </ScrollView>
-      {dictation ? (
-        <DictationBar dictation={dictation} />
-      ) : (
+      {isCollapsed && <ThreadHintBar session={session} />}
+      {dictation && <DictationBar dictation={dictation} />}
+      {!dictation && !isNamingThread && (
         <EditorToolbar session={session} showsDetails={isCollapsed}>
           <CaptureButtons
             attachment={attachment}
@@ -114,5 +127,6 @@ const styles = StyleSheet.create({
   topRow: { justifyContent: 'space-between', marginRight: -spacing.sm },
   details: { flexGrow: 0, maxHeight: '52%' },
   detailsContent: { gap: spacing.lg, paddingHorizontal: PAGE_PADDING, paddingTop: spacing.md },
+  aboveKeyboard: { paddingBottom: spacing.md },
   hidden: { display: 'none' },
 });

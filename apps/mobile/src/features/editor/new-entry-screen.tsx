@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { useAppContext } from '@/application/app-context';
 import { createDraft } from '@/application/entries/draft-use-cases';
 
-import { takeRequestedCapture } from './capture-request';
+import { useRequestedCapture } from './capture-request';
 import { EntryEditor } from './entry-editor';
 
 const parametersSchema = z.object({
@@ -18,6 +18,6 @@ export function NewEntryScreen() {
   const context = useAppContext();
   const parameters = parametersSchema.parse(useLocalSearchParams());
   const [draft] = useState(() => createDraft(context, parameters));
-  const [capture] = useState(takeRequestedCapture);
+  const capture = useRequestedCapture();
   return <EntryEditor initialDraft={draft} capture={capture} />;
 }

@@ -10,9 +10,17 @@ import {
   DRAFT_AUTOSAVE_INTERVAL_MS,
   type DraftSession,
 } from '@/application/entries/draft-session';
+import { showToast } from '@/shared/components/toast';
 
 export interface SessionProps {
   session: DraftSession;
+}
+
+/** The back gesture leaves before the write, so the editor itself cannot show a first failure. */
+async function flushOnExit(session: DraftSession): Promise<void> {
+  const hadFailed = session.store.getState().fileStatus === 'failed';
+  if ((await session.flushDraft()) === 'failed' && !hadFailed)
+    showToast('Your latest writing couldn’t be saved. Check that your phone has free space.');
 }
 
 /** Flushes the draft on a timer, on each app state change and when the editor loses focus. */
@@ -26,7 +34,7 @@ export function useDraftSession(initialDraft: Draft): DraftSession {
       return () => {
         clearInterval(timer);
         subscription.remove();
-        void session.flushDraft();
+        void flushOnExit(session);
       };
     }, [session]),
   );

@@ -1,5 +1,6 @@
 import { MAX_PHOTO_COUNT, PHOTO_SOURCES, type PhotoSource } from '@weft/domain';
 import { difference } from 'es-toolkit';
+import { Keyboard } from 'react-native';
 
 import type { DraftSession } from '@/application/entries/draft-session';
 import { useDeniedPhotoSources } from '@/application/permission-queries';
@@ -19,6 +20,8 @@ export function usePhotoAttachment(session: DraftSession) {
   const deniedSources = useDeniedPhotoSources();
   const hasCapacity = useDraftField(session, 'photos').length < MAX_PHOTO_COUNT;
   const { mutate, isPending } = useAction(async (context, source: PhotoSource) => {
+    // The keyboard would return with the editor and hide the added photos.
+    Keyboard.dismiss();
     const failure = await attachPhotos(context, session, source);
     if (failure) showToast(FAILURE_MESSAGES[failure]);
   }, FAILURE_MESSAGES.writeFailed);
