@@ -22,6 +22,8 @@ export interface ImportedEntry extends LocalDateTime {
   moodScore: MoodScore | null;
   tags: string[];
   photos: ImportedPhoto[];
+  /** True when the source has a location, weather or a star, which an entry cannot store. */
+  hasUnsupportedMetadata?: boolean;
 }
 
 /** Both fields are shown to the user. */

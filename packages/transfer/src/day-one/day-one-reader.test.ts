@@ -19,6 +19,9 @@ it.each([
   [{ creationDate: '1955-01-10T03:00:30Z', timeZone: 'America/Chicago' }, '1955-01-09 21:00 -360'],
   [{ creationDate: '2023-07-01T02:00:00Z', timeZone: undefined }, '2023-06-30 22:00 -240'],
   [{ creationDate: '2023-01-01T10:18:00Z', isAllDay: true }, '2023-01-01 00:00 0'],
+  [{ creationDate: '2023-01-01T10:18:00+0100' }, '2023-01-01 09:18 0'],
+  [{ timeZone: 'GMT-0330' }, '2024-03-05 06:00 -210'],
+  [{ timeZone: 'America/Los Angeles' }, '2024-03-05 01:30 -480'],
   [{ creationDate: 1_700_000_000 }, '2023-11-14 22:13 0'],
   [{ creationDate: 1_700_000_000_000 }, '2023-11-14 22:13 0'],
 ])('dates %j as %s', async (record, expectedText) => {
@@ -43,6 +46,13 @@ it('reports invalid records and unsupported details, and keeps the rest', async 
   expect(skippedDetails.map(({ reason }) => reason)).toEqual(
     ['A photo', 'time zone', 'audio'].map((text) => expect.stringContaining(text)),
   );
+});
+
+it('reads richText only when text is absent', async () => {
+  const contents = [{ text: 'One\n' }, { embeddedObjects: [] }, { text: '*Two*' }];
+  const richText = JSON.stringify({ contents });
+  const { entries } = await readRecords({ richText }, { richText, text: undefined });
+  expect(entries.map(({ body }) => body)).toEqual(['Entry 0', 'One\n*Two*']);
 });
 
 it('reads each journal of a wrapped archive and resolves photos to its photo directory only', async () => {
@@ -75,6 +85,10 @@ it.each([
   ['2 * 3 * 4, 5*6*7 and \\*stars\\*', '2 * 3 * 4, 5*6*7 and *stars*'],
   ['\\# one #two C:\\temp', '# one #two C:\\temp'],
   ['[map](https://example\\.org/a\\_b)', 'map (https://example.org/a_b)'],
+  ['[a](https://example.org/b_\\(c\\))', 'a (https://example.org/b_(c))'],
+  ['**Note:**text, ***both***, s**t and f**k', 'Note:text, both, s**t and f**k'],
+  ['It`s John`s `code`', 'It`s John`s code'],
+  ['![Mum at sea](dayone-moment://A)\nAfter', 'Mum at sea\nAfter'],
   ['```\n# comment\n*x*\n```', '# comment\n*x*'],
   ['One\n\n![](dayone-moment://A)\n\nTwo', 'One\n\nTwo'],
   ['One\n![](dayone-moment://A)\n\nTwo', 'One\nTwo'],

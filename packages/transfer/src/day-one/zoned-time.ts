@@ -2,6 +2,8 @@ import type { LocalDateTime } from '@weft/domain';
 import { attempt, memoize } from 'es-toolkit';
 
 const MINUTE_MS = 60_000;
+/** Apple's name for a zone without a region, such as GMT+0530, which Intl rejects. */
+const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)([+-])([01]?\d)(?::?([0-5]\d))?$/;
 
 // Only numeric fields are requested. Time zone libraries read timeZoneName: 'longOffset' or
 // formatToParts, whose results on Hermes differ between Android and iOS.
@@ -21,17 +23,23 @@ const getFormatter = memoize(
     )[1],
 );
 
-/** Returns the wall-clock time of `instant` in `timeZone`, or null if the device lacks that zone. */
-export function toZonedDateTime(instant: number, timeZone: string): LocalDateTime | null {
-  const fields = getFormatter(timeZone)?.format(instant).match(/\d+/g);
+/** Returns null if the device lacks `timeZone`. */
+function findUtcOffsetMinutes(instant: number, timeZone: string): number | null {
+  const [, sign, hours, minutes = 0] = FIXED_OFFSET_PATTERN.exec(timeZone) ?? [];
+  if (sign) return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+
+  const fields = getFormatter(timeZone.replaceAll(' ', '_'))?.format(instant).match(/\d+/g);
   if (fields?.length !== 5) return null;
   const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = fields.map(Number);
   // With hour12: false, some engines print the hour after midnight as 24.
   const wallClockTime = Date.UTC(year, month - 1, day, hour % 24, minute);
-  const isoText = new Date(wallClockTime).toISOString();
-  return {
-    entryDate: isoText.slice(0, 10),
-    entryTime: isoText.slice(11, 16),
-    utcOffsetMinutes: wallClockTime / MINUTE_MS - Math.floor(instant / MINUTE_MS),
-  };
+  return wallClockTime / MINUTE_MS - Math.floor(instant / MINUTE_MS);
+}
+
+/** Returns the wall-clock time of `instant` in `timeZone`, or null if the device lacks that zone. */
+export function toZonedDateTime(instant: number, timeZone: string): LocalDateTime | null {
+  const utcOffsetMinutes = findUtcOffsetMinutes(instant, timeZone);
+  if (utcOffsetMinutes === null) return null;
+  const isoText = new Date(instant + utcOffsetMinutes * MINUTE_MS).toISOString();
+  return { entryDate: isoText.slice(0, 10), entryTime: isoText.slice(11, 16), utcOffsetMinutes };
 }

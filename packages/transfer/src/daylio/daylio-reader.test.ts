@@ -46,6 +46,9 @@ it.each(
     'serial dates': replaceDates('45720', '45689'),
     'seconds in times': replaceTimes('18:50:00', '12:05:00 AM'),
     'other day period spellings': replaceTimes('6:50\u202fp.\u00a0m.', '12.05a.m.'),
+    'Chinese day periods': replaceTimes('晚上6:50', '凌晨12:05'),
+    'German day periods': replaceTimes('6:50 nachm.', '12:05 vorm.'),
+    'Arabic-Indic and Persian digits': replaceDates('٢٠٢٥-٠٣-٠٤', '۲۰۲۵-۰۲-۰۱'),
     'fractional times': replaceTimes('0.784722222', '0.003472222'),
   }),
 )('returns the same entries and ids with %s', async (_name, text) => {

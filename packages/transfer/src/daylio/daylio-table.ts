@@ -22,6 +22,9 @@ const COLUMN_NAMES = [
   'note',
 ] as const;
 type ColumnName = (typeof COLUMN_NAMES)[number];
+const DATE_TIME_COLUMNS: readonly ColumnName[] = ['full_date', 'year', 'date', 'time'];
+/** Arabic-Indic and Persian digits. The last hexadecimal digit of each code point is its value. */
+const LOCALIZED_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 export interface DaylioRow {
   /** As a spreadsheet shows it, starting at 1. */
@@ -43,6 +46,11 @@ function parseHeader(cells: readonly string[]) {
     (columns.includes('full_date') || columns.includes('mood')) &&
     new Set(columns.filter(Boolean)).size >= 3;
   return isHeader ? columns : null;
+}
+
+function normalizeCell(columnName: ColumnName, cell = ''): string {
+  if (!DATE_TIME_COLUMNS.includes(columnName)) return cell.trim();
+  return cell.trim().replace(LOCALIZED_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
 function findDelimiter(prefix: string): string | undefined {
@@ -125,7 +133,7 @@ export async function readDaylioRows(
     rows.push({
       rowNumber: rowIndex + 1,
       hasExtraCells: cells.slice(columns.length).some(hasValue),
-      getCell: (columnName) => cells[columns.indexOf(columnName)]?.trim() ?? '',
+      getCell: (columnName) => normalizeCell(columnName, cells[columns.indexOf(columnName)]),
     });
     assertWithinLimit('entryCount', rows.length);
     await reportProgress(1);

@@ -1,8 +1,8 @@
 import type { ClockTime } from '@weft/domain';
 
 const MINUTES_PER_DAY = 1440;
-const AM = 'a\\.?m\\.?|午前|上午|오전';
-const PM = 'p\\.?m\\.?|午後|下午|오후';
+const AM = 'a\\.?m\\.?|vorm\\.|fm|öö|ص|午前|凌晨|清晨|早上|上午|오전';
+const PM = 'p\\.?m\\.?|nachm\\.|em|ös|م|午後|中午|下午|傍晚|晚上|오후';
 const TIME_PATTERN = new RegExp(
   `^(${AM}|${PM})?(\\d{1,2})(?:[:.h](\\d\\d)(?:[:.]\\d\\d(?:[.,]\\d+)?)?)?(${AM}|${PM})?(?:h|uhr)?$`,
 );
