@@ -95,6 +95,7 @@ test('a Day One import works offline, strips EXIF data, lists what it skipped an
   await app.goOffline();
   await openBackupScreen(app);
   await chooseFile(app, 'export.zip', DAY_ONE_EXPORT, /^Import from Day One/);
+  await expect(app.getText('Locations, weather and stars are left out')).toBeVisible();
   await app.pressButton('Import 2 entries');
   for (const reason of [/couldn’t be opened/, /A video was left out/, /text can’t be read/]) {
     await expect(app.getText(reason)).toBeVisible();

@@ -23,6 +23,11 @@ export default {
   },
   'backup-restore': (app) =>
     openFile(app, 'weft-backup-2027-01-21.zip', BACKUP_FIXTURE, 'Ready to restore'),
+  async 'backup-restored'(app) {
+    await openFile(app, 'weft-backup-2027-01-21.zip', BACKUP_FIXTURE, 'Ready to restore');
+    await app.pressButton('Restore');
+    await expect(app.getButton('Open your journal')).toBeVisible();
+  },
   'backup-refused': (app) =>
     openFile(app, 'backup.zip', BACKUP_FIXTURE.subarray(0, 2000), 'can’t be used'),
   async 'backup-import'(app) {

@@ -146,7 +146,7 @@ it.each([false, true])('supersedes a synced deletion when isPurged is %s', async
   if (isPurged) await purgeEntries(devices[1], [id]);
   await syncDevices(devices[1], devices[0]);
 
-  await importFile(devices[0], buildPhotoZip(1));
+  expect((await importFile(devices[0], buildPhotoZip(1))).preview.undeletedEntryCount).toBe(1);
   await syncDevices(...devices, ...devices);
   for (const device of devices) {
     expect(await readEntry(device, id)).toMatchObject({ deletedAt: null, photos: [{}] });

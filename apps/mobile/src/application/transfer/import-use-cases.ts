@@ -63,12 +63,14 @@ export async function previewImport(
   const dateRangeTracker = createDateRangeTracker();
   const newEntries: ImportedEntry[] = [];
   let photoCount = 0;
+  let undeletedEntryCount = 0;
   const batches = chunk(journalExport.entries, ENTRY_BATCH_SIZE);
   for (const [batchIndex, sources] of batches.entries()) {
     for (const { entryDate } of sources) dateRangeTracker.addDate(entryDate);
     const pendingEntries = await database.read((executor) => listPendingEntries(executor, sources));
-    for (const { source, photos, isPresent } of pendingEntries) {
+    for (const { source, local, photos, isPresent } of pendingEntries) {
       if (!isPresent) newEntries.push(source);
+      if (!isPresent && local) undeletedEntryCount++;
       photoCount += photos.length;
     }
     await reportProgress(batchIndex / batches.length);
@@ -78,7 +80,9 @@ export async function previewImport(
     journalExport,
     dateRange: dateRangeTracker.getRange(),
     newEntryCount: newEntries.length,
+    undeletedEntryCount,
     photoCount,
+    hasUnsupportedMetadata: newEntries.some((entry) => entry.hasUnsupportedMetadata),
     skippedItems: journalExport.skippedRecords.concat(journalExport.skippedDetails),
     ...summarizeLabels(newEntries),
   };

@@ -121,6 +121,16 @@ it('returns an entry from Recently deleted with the text that was appended since
   await expectIdempotentRestore(source);
 });
 
+it('keeps an edit in the backup over a later import of the same entry', async () => {
+  await editEntry(source, ENTRY.id, { moodScore: 1 });
+  const importedAt = source.clock.time + 60_000;
+  await storeEntries(target, [{ ...ENTRY, createdAt: importedAt, updatedAt: importedAt }]);
+  const { bytes } = await createBackup(source);
+  expect(await restoreFile(target, bytes)).toMatchObject({ updated: 1, conflictCopy: 0 });
+  expect((await readEntry(target, ENTRY.id)).moodScore).toBe(1);
+  expect(await restoreFile(target, bytes)).toMatchObject({ updated: 0 });
+});
+
 it('does not apply a deletion in the backup to a live entry or thread', async () => {
   await restoreFile(target);
   const journal = await readJournal(target);

@@ -9,10 +9,10 @@ import { Button } from '@/shared/components/button';
 import { FeatureCard } from '@/shared/components/card';
 import { Icon } from '@/shared/components/icon';
 import { Column, Row } from '@/shared/components/layout';
-import { ProgressBar } from '@/shared/components/progress-bar';
 import { Text } from '@/shared/components/text';
 import { formatCount, formatEntryCount } from '@/shared/formatting/number-format';
 
+import { TransferProgressBar } from './transfer-progress-bar';
 import { useLastBackupText } from './use-last-backup-text';
 import { useStopConfirmation } from './use-stop-confirmation';
 
@@ -57,7 +57,7 @@ export function BackupCard() {
           <Row gap="md">
             <Column isFlexible gap="xs">
               <Text variant="captionStrong">Creating your backup…</Text>
-              <ProgressBar label="Creating your backup" fraction={fraction} />
+              <TransferProgressBar label="Creating your backup" fraction={fraction} />
             </Column>
             <Button label="Cancel" variant="secondary" onPress={backup.cancelAction} />
           </Row>

@@ -128,6 +128,22 @@ export function ImportFlow({ preview, fileName, onFinish }: FlowProps<ImportPrev
           message="Nothing is added twice."
         />
       )}
+      {preview.undeletedEntryCount > 0 && (
+        <Banner
+          tone="accent"
+          icon="restore"
+          title={`${formatCount(preview.undeletedEntryCount, 'deleted entry', 'deleted entries')} will come back`}
+          message="Importing brings back everything in this file, even what you’ve deleted in Weft."
+        />
+      )}
+      {preview.hasUnsupportedMetadata && (
+        <Banner
+          tone="accent"
+          icon="info"
+          title="Locations, weather and stars are left out"
+          message="Weft doesn’t store them, so hold on to your export if you want them."
+        />
+      )}
       <MoodScoring unknownMoods={unknownMoods} scores={moodScores} onChange={setMoodScores} />
       <TagPicker {...tagSelection} />
       {unknownMoods.length + tagGroups.length > 0 && (

@@ -5,9 +5,10 @@ import { getRefusalExplanation } from '@/application/transfer/transfer-action';
 import { Button } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
 import { NavigationHeader } from '@/shared/components/headers';
-import { ProgressBar } from '@/shared/components/progress-bar';
 import { Screen } from '@/shared/components/screen';
 import { Text } from '@/shared/components/text';
+
+import { TransferProgressBar } from './transfer-progress-bar';
 
 const returnToBackupScreen = () => router.dismissTo('/settings/backup');
 export const openJournal = () => router.dismissTo('/');
@@ -29,7 +30,7 @@ export function ProgressScreen({
   return (
     <Screen header={<NavigationHeader title={headerTitle} />}>
       <EmptyState title={title} message="Keep Weft open until this finishes.">
-        <ProgressBar label={title} fraction={fraction} />
+        <TransferProgressBar label={title} fraction={fraction} />
         <Text variant="overline" colour="textSecondary" isCentred aria-hidden>
           {Math.round(fraction * 100)}%
         </Text>
