@@ -58,7 +58,8 @@ async function runEngine(context: AppContext, cloudStore: CloudStore, deviceId: 
 /** Stops sync and clears the token. The queue and the merge bases stay for a reconnection. */
 export async function disconnectSync(context: AppContext): Promise<void> {
   await context.database.write((executor) => updateSyncState(executor, { deviceId: null }));
-  useSyncStatus.setState({ isConnected: false, failure: null });
+  await refreshSyncStatus(context);
+  useSyncStatus.setState({ failure: null });
   await context.cloud?.auth.signOut();
 }
 

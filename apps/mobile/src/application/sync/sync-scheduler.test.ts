@@ -96,7 +96,11 @@ it('clears the token after a 401, and uploads the queue after reconnecting', asy
   await writeEntry();
   await jest.advanceTimersByTimeAsync(HOUR_MS);
   expect(device.cloud.auth.accountId).toBeNull();
-  expect(useSyncStatus.getState()).toMatchObject({ isConnected: false, failure: 'unauthorized' });
+  expect(useSyncStatus.getState()).toMatchObject({
+    isConnected: false,
+    hasConnected: true,
+    failure: 'unauthorized',
+  });
 
   await connectSync(device, async () => false);
   await jest.advanceTimersByTimeAsync(0);
@@ -111,6 +115,7 @@ it('makes no request after deleting the data of this device', async () => {
   await jest.advanceTimersByTimeAsync(HOUR_MS);
 
   expect(list).not.toHaveBeenCalled();
+  expect(useSyncStatus.getState().hasConnected).toBe(false);
   expect(device.cloud.auth.accountId).toBeNull();
   expect(store.files.size).toBe(1);
 });

@@ -14,6 +14,8 @@ export type SyncFailure = CloudErrorCode | 'cloudErased' | 'unexpected';
 export interface SyncStatus extends PendingCounts {
   /** Null until the stored state has been read. */
   isConnected: boolean | null;
+  /** True once an account has been connected, until the next erasure. */
+  hasConnected: boolean;
   isRunning: boolean;
   /** The reason why the last run did not complete. */
   failure: SyncFailure | null;
@@ -26,6 +28,7 @@ export interface SyncStatus extends PendingCounts {
 
 export const useSyncStatus = create<SyncStatus>(() => ({
   isConnected: null,
+  hasConnected: false,
   isRunning: false,
   failure: null,
   lastSyncedAt: null,
@@ -47,13 +50,16 @@ export function useIsSyncConnected(): boolean | null {
 export function refreshSyncStatus({ cloud, database }: AppContext): Promise<void> {
   return database.read(async (executor) => {
     const state = await findSyncState(executor);
-    if (!cloud || !state?.deviceId) return useSyncStatus.setState({ isConnected: false });
+    if (!cloud || !state?.deviceId) {
+      return useSyncStatus.setState({ isConnected: false, hasConnected: state !== null });
+    }
 
     const counts = await countPendingChanges(executor);
     const pendingCount = counts.recordUploadCount + counts.photoUploadCount + counts.downloadCount;
     useSyncStatus.setState(({ peakPendingCount }) => ({
       ...counts,
       isConnected: true,
+      hasConnected: true,
       lastSyncedAt: state.lastSyncedAt,
       pendingCount,
       peakPendingCount: Math.max(peakPendingCount, pendingCount),

@@ -1,10 +1,12 @@
 import { CloudError } from '@weft/domain';
-import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
 
+import { useAppContext } from '@/application/app-context';
 import { useAction } from '@/application/query-hooks';
 import { useUnsyncedEntryCount } from '@/application/sync/sync-queries';
-import { useIsSyncConnected } from '@/application/sync/sync-status-store';
+import { useSyncStatus } from '@/application/sync/sync-status-store';
 import { deleteAllData, type ErasureScope } from '@/application/sync/sync-use-cases';
 import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
@@ -47,21 +49,56 @@ function UnsyncedEntriesWarning() {
   );
 }
 
+function ErasureErrorBanner({ error }: { error: Error }) {
+  if (!(error instanceof CloudError)) {
+    return (
+      <Banner
+        tone="error"
+        icon="warning"
+        title="Not everything could be deleted"
+        message="Please try again."
+      />
+    );
+  }
+  const advice =
+    error.code === 'quotaExceeded'
+      ? 'Weft needs a little free space in Dropbox to tell your other devices.'
+      : 'Check Sync in Settings, then try again.';
+  return (
+    <Banner
+      tone="error"
+      icon="cloudOff"
+      title="Your Dropbox couldn’t be cleared"
+      message={`Nothing was deleted from this device. ${advice}`}
+    />
+  );
+}
+
 export function DeleteDataScreen() {
+  const { crashReporter } = useAppContext();
   const navigation = useNavigation();
-  const isConnected = useIsSyncConnected();
+  const { hasConnected, isConnected } = useSyncStatus();
   const [selectedScope, setSelectedScope] = useState<ErasureScope>('device');
   const [confirmation, setConfirmation] = useState('');
-  const erasure = useAction(deleteAllData, 'Not everything could be deleted. Please try again.');
+  const erasure = useAction(deleteAllData, null);
   const scope = isConnected ? selectedScope : 'device';
 
-  function eraseAndClose() {
+  // An entry written while cloud storage is being erased would be erased with the device.
+  usePreventRemove(erasure.isPending, () => showToast('Still deleting. Keep Weft open.'));
+  useEffect(() => {
+    if (!erasure.isSuccess) return;
+    showToast('All data deleted');
+    // Remounts the first screen, so that no list keeps the layout of the erased journal.
+    const routes = [{ name: navigation.getState()?.routeNames[0] }];
+    navigation.dispatch({ type: 'RESET', payload: { routes } });
+  }, [erasure.isSuccess, navigation]);
+
+  function startErasure() {
     erasure.mutate(scope, {
-      onSuccess() {
-        showToast('All data deleted');
-        // Remounts the first screen, so that no list keeps the layout of the erased journal.
-        const routes = [{ name: navigation.getState()?.routeNames[0] }];
-        navigation.dispatch({ type: 'RESET', payload: { routes } });
+      onError(error) {
+        if (!(error instanceof CloudError)) crashReporter.reportError(error);
+        // A failure can sign the user out, which changes the scope that they have confirmed.
+        setConfirmation('');
       },
     });
   }
@@ -76,7 +113,7 @@ export function DeleteDataScreen() {
           size="large"
           disabled={confirmation.trim() !== CONFIRMATION_WORD}
           isBusy={erasure.isPending}
-          onPress={eraseAndClose}
+          onPress={startErasure}
         />
       }
     >
@@ -100,6 +137,14 @@ export function DeleteDataScreen() {
           ))}
         </ListGroup>
       )}
+      {hasConnected && !isConnected && !erasure.isPending && (
+        <Banner
+          icon="cloud"
+          title="What has synced stays in your Dropbox"
+          message="To delete that too, connect again first."
+          onPress={() => router.navigate('/settings/sync')}
+        />
+      )}
       {scope === 'device' ? (
         <UnsyncedEntriesWarning />
       ) : (
@@ -108,14 +153,7 @@ export function DeleteDataScreen() {
           on dropbox.com.
         </Text>
       )}
-      {erasure.error instanceof CloudError && (
-        <Banner
-          tone="error"
-          icon="cloudOff"
-          title="Your Dropbox couldn’t be cleared"
-          message="Nothing was deleted from this device. Check Sync in Settings, then try again."
-        />
-      )}
+      {erasure.error && <ErasureErrorBanner error={erasure.error} />}
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         autoCapitalize="characters"

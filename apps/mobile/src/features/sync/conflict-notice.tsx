@@ -8,7 +8,7 @@ export function ConflictNotice({ entryId }: { entryId: string }) {
       tone="accent"
       icon="copy"
       title="This is a conflict copy"
-      message="The entry was changed on two devices. Compare and choose what to keep."
+      message="Sync or a restore found two versions. Compare and choose what to keep."
       onPress={() => router.navigate(`/entry/${entryId}/conflict`)}
     />
   );

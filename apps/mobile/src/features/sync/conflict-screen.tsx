@@ -58,7 +58,7 @@ function VersionComparison({ copy, original }: Conflict) {
     >
       <Text colour="textSecondary">
         {original
-          ? 'This entry was changed on two devices before they could sync, so Weft kept both versions.'
+          ? 'Another device or a backup had a different version of this entry, so Weft kept both.'
           : 'The other version of this entry has been deleted. Weft kept this one so that your changes weren’t lost.'}
       </Text>
       {original && (
