@@ -25,7 +25,7 @@ async function scoreJournal(path) {
 
 describe('discovery on the model-labelled journals', () => {
   it.each([
-    { directory: 'journals', minTruePositiveCount: 3.8, minPrecision: 0.9, minTagPrecision: 0.9 },
+    { directory: 'journals', minTruePositiveCount: 4.2, minPrecision: 0.9, minTagPrecision: 0.9 },
     {
       directory: 'held-out-journals',
       minTruePositiveCount: 3.75,

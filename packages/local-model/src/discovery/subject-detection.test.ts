@@ -11,6 +11,14 @@ describe('topics', () => {
       ],
     ],
     [
+      'Sailing',
+      [
+        'Took the dinghy out.',
+        'Varnished the tiller and the mast.',
+        'Had the helm, and tore the jib.',
+      ],
+    ],
+    [
       'Genealogy',
       ['More genealogy tonight.', 'Genealogy is mostly waiting.', 'Lost the evening to genealogy.'],
     ],

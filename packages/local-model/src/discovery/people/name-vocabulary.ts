@@ -14,7 +14,8 @@ export const WORDS_AFTER_PERSON = parseWordSet(`
   said says told tells asked asks called calls rang rings phoned texted texts messaged emailed wrote
   replied came comes brought gave sent thinks thought wants wanted knows knew laughed cried smiled
   loves loved hates likes reckons keeps kept showed offered suggested visited invited helped drove
-  woke slept ate chewed barked sat tried refused decided insisted agreed stayed
+  woke wakes slept sleeps ate eats chewed chews barked barks sat sits
+  tried refused decided insisted agreed stayed
   dice dijo quiere cree llamo vino sagt sagte meint meinte kam dit veut pense disse diz quer acha
   ligou vuole pensa
 `);

@@ -15,7 +15,7 @@ import {
 import type { TopicIndex } from './topic-index';
 import { selectTopicTitle } from './topic-title';
 
-/** A topic that this many entries name can absorb other topics and match on less evidence. */
+/** A topic that this many entries name can absorb other topics. */
 const MIN_ESTABLISHED_ENTRY_COUNT = 2;
 /** A writer who names a story by one word in this many entries would do so in the next. */
 const MIN_HABIT_ENTRY_COUNT = 4;
@@ -83,18 +83,16 @@ function hasDenseWeakEvidence({ entry, score, focus }: TopicEvidence): boolean {
   return focus === 1 && score >= getChanceScore(entry);
 }
 
-/** Weak keywords count for more in a story that several entries name. */
+/** Weak keywords count for more in a story that another entry names. */
 function* selectMatchRule(
   topic: Topic,
   strongEvidence: readonly TopicEvidence[],
 ): Task<(evidence: TopicEvidence) => boolean> {
-  if (isBroadTopic(topic) || strongEvidence.length < MIN_ESTABLISHED_ENTRY_COUNT) {
-    return isTopicMatch;
-  }
+  if (isBroadTopic(topic) || topic.category !== 'story') return isTopicMatch;
   const hasNamingHabit =
     strongEvidence.length >= MIN_HABIT_ENTRY_COUNT &&
     findConstantMentions(yield* toMatches(strongEvidence));
-  if (hasNamingHabit || topic.category !== 'story') return isTopicMatch;
+  if (hasNamingHabit) return isTopicMatch;
   return (evidence) =>
     (evidence.topic === topic && hasDenseWeakEvidence(evidence)) || isTopicMatch(evidence);
 }

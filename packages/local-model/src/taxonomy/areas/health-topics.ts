@@ -70,8 +70,10 @@ export const HEALTH_DOMAINS: DomainDefinition[] = [
         title: 'Treatment',
         emoji: '🎗️',
         strong: `cancer, chemo, chemotherapy, oncologist, oncology, radiotherapy, tumor, tumour,
-          biopsy, mastectomy, remission, lumpectomy, immunotherapy`,
-        weak: 'radiation, scan, infusion, lump, nausea, wig, cycle, port',
+          biopsy, mastectomy, remission, lumpectomy, immunotherapy, mammogram, tamoxifen,
+          lymphoma, leukaemia, leukemia, melanoma, picc line, cold cap, radiation therapy`,
+        weak: `radiation, scan, infusion, lump, nausea, wig, cycle, port, bloods, round,
+          consultant, hair, sickness, steroid, cannula, lymph, neutrophil, platelet, headscarf`,
         titleVariants: {
           'Cancer treatment': 'cancer',
           Chemo: 'chemo, chemotherapy',
@@ -178,8 +180,8 @@ export const HEALTH_DOMAINS: DomainDefinition[] = [
         title: 'My eyes',
         emoji: '👓',
         strong: `cataract, optician, optometrist, glaucoma, lasik, eye surgery, eye drops,
-          eyesight`,
-        weak: 'eye, vision, glasses, drops',
+          eyesight, ophthalmologist, macular, eye clinic, eye hospital`,
+        weak: 'eye, vision, glasses, drops, lens, retina, blurry, sight',
         titleVariants: { Cataracts: 'cataract' },
       },
       {

@@ -41,9 +41,9 @@ export const LEISURE_DOMAINS: DomainDefinition[] = [
       {
         title: 'Chess',
         emoji: '♟️',
-        strong: 'chess, checkmate, lichess, grandmaster',
+        strong: 'chess, checkmate, lichess, grandmaster, en passant, chessboard',
         weak: `opening, rating, blunder, pawn, bishop, tournament, endgame, rook, knight, blitz,
-          elo`,
+          elo, gambit, queen, sicilian, stalemate, board`,
       },
       {
         title: 'Movies and TV',

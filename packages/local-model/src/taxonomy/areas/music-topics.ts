@@ -11,9 +11,10 @@ export const MUSIC_DOMAINS: DomainDefinition[] = [
       {
         title: 'Piano',
         emoji: '🎹',
-        strong: 'piano, pianist, chopin, sonata, arpeggio, clair de lune, nocturne',
+        strong: `piano, pianist, chopin, sonata, arpeggio, clair de lune, nocturne,
+          sight reading, debussy`,
         weak: `scales, keyboard, lesson, practice, practise, piece, recital, chord, left hand,
-          right hand, metronome, teacher, bar`,
+          right hand, metronome, teacher, bar, bach, prelude, etude, fingering, pedal, octave`,
       },
       {
         title: 'Guitar',
@@ -25,8 +26,10 @@ export const MUSIC_DOMAINS: DomainDefinition[] = [
       {
         title: 'Choir',
         emoji: '🎶',
-        strong: 'choir, soprano, alto, tenor, choirmaster, choral',
-        weak: 'sing, rehearsal, harmony, solo, concert, conductor, chorus, requiem',
+        strong: `choir, soprano, alto, tenor, choirmaster, choral, choir practice, chorister,
+          evensong`,
+        weak: `sing, rehearsal, harmony, solo, concert, conductor, chorus, requiem, carol,
+          anthem, descant, baritone, messiah`,
       },
       {
         title: 'Singing',

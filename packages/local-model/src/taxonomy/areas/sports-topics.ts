@@ -11,8 +11,10 @@ export const SPORTS_DOMAINS: DomainDefinition[] = [
       {
         title: 'Football',
         emoji: '⚽',
-        strong: 'football, five a side, 5 a side, touchdown, quarterback, footy, sunday league',
-        weak: 'goal, pitch, match, league, striker, penalty, team, kickoff, score, keeper',
+        strong: `football, five a side, 5 a side, touchdown, quarterback, footy, sunday league,
+          offside`,
+        weak: `goal, pitch, match, league, striker, penalty, team, kickoff, score, keeper,
+          midfielder, defender, goalie, half time, fixture, shin pad`,
         titleVariants: { 'Five-a-side': 'five a side, 5 a side' },
       },
       {
@@ -37,8 +39,9 @@ export const SPORTS_DOMAINS: DomainDefinition[] = [
       {
         title: 'Tennis',
         emoji: '🎾',
-        strong: 'tennis, backhand, forehand, tiebreak, wimbledon',
-        weak: 'serve, court, racket, racquet, doubles, match',
+        strong: 'tennis, backhand, forehand, tiebreak, wimbledon, double fault, match point',
+        weak: `serve, court, racket, racquet, doubles, match, volley, baseline, topspin, deuce,
+          set`,
       },
       {
         title: 'Racket sports',
@@ -56,8 +59,10 @@ export const SPORTS_DOMAINS: DomainDefinition[] = [
       {
         title: 'Golf',
         emoji: '⛳',
-        strong: 'golf, golfing, fairway, driving range, birdie, putt, tee time',
-        weak: 'hole, swing, handicap, par, bunker, club',
+        strong: `golf, golfing, fairway, driving range, birdie, putt, tee time, back nine,
+          front nine, bogey`,
+        weak: `hole, swing, handicap, par, bunker, club, putter, wedge, tee, green, iron,
+          clubhouse`,
       },
       {
         title: 'Cricket',
@@ -87,8 +92,10 @@ export const SPORTS_DOMAINS: DomainDefinition[] = [
       {
         title: 'Skating',
         emoji: '⛸️',
-        strong: 'skating, skateboard, skatepark, roller derby, skate, ice skating, skateboarding',
-        weak: 'rink, ice, ollie, wheel, ramp',
+        strong: `skating, skateboard, skatepark, roller derby, skate, ice skating,
+          skateboarding, roller skate, figure skating, kickflip`,
+        weak: `rink, ice, ollie, wheel, ramp, derby, jammer, blocker, scrimmage, bout,
+          crossover, knee pad, axel`,
         titleVariants: {
           Skateboarding: 'skateboard, skateboarding, skatepark',
           'Roller derby': 'roller derby',
@@ -105,8 +112,8 @@ export const SPORTS_DOMAINS: DomainDefinition[] = [
       {
         title: 'Rowing',
         emoji: '🚣',
-        strong: 'rowing, regatta, erg, sculling, boathouse',
-        weak: 'oar, paddle, river, boat, crew, cox',
+        strong: 'rowing, regatta, erg, sculling, boathouse, coxswain, head race',
+        weak: 'oar, paddle, river, boat, crew, cox, blade, bow, stroke, rigger',
       },
       {
         title: 'Kayaking',
@@ -121,15 +128,18 @@ export const SPORTS_DOMAINS: DomainDefinition[] = [
       {
         title: 'Sailing',
         emoji: '⛵',
-        strong: 'sailing, sailboat, dinghy, mainsail, spinnaker',
-        weak: 'sail, boat, wind, tack, harbour, harbor, mooring, crew, marina, yacht, jib, helm',
+        strong: `sailing, sailboat, dinghy, mainsail, spinnaker, sailing club, gybe,
+          centreboard, centerboard, day skipper`,
+        weak: `sail, boat, wind, tack, harbour, harbor, mooring, crew, marina, yacht, jib, helm,
+          capsize, buoy, tiller, rudder, mast, hull, keel, knots, reef, skipper, rigging`,
       },
       {
         title: 'Horses',
         emoji: '🐴',
         strong: `horse, pony, riding lesson, horseback, dressage, canter, farrier, horse riding,
-          riding school`,
-        weak: 'stable, saddle, trot, barn, ride, mare, hoof, hack, gelding, bridle',
+          riding school, livery yard, showjumping`,
+        weak: `stable, saddle, trot, barn, ride, mare, hoof, hack, gelding, bridle, gallop,
+          paddock, stirrup, rein, muck out, tack`,
         titleVariants: { 'Horse riding': 'horse riding' },
       },
       {
@@ -147,8 +157,9 @@ export const SPORTS_DOMAINS: DomainDefinition[] = [
       {
         title: 'Fencing',
         emoji: '🤺',
-        strong: 'fencing/n, epee',
-        weak: 'fencing, foil, bout, lunge, parry',
+        strong: 'fencing/n, epee, fencer, fencing club, riposte',
+        weak: `fencing, foil, bout, lunge, parry, sabre, saber, piste, mask, salle, blade,
+          footwork, touch`,
       },
       {
         title: 'Archery',

@@ -140,9 +140,10 @@ export const WELLBEING_DOMAINS: DomainDefinition[] = [
         strong: `sober, sobriety, alcohol free, aa meeting, dry january, quit drinking,
           stop drinking, not drinking, mocktail, no alcohol, no booze, off the booze,
           without a drink, without alcohol, not drink, days dry, wanted a drink, want a drink,
-          alcoholics anonymous, na beer`,
+          alcoholics anonymous, na beer, years sober, days sober`,
         weak: `drink, wine, beer, hangover, sponsor, craving, relapse, aa, seltzer, tonic,
-          alcohol, booze, meeting, chip, dry, soda`,
+          alcohol, booze, meeting, chip, dry, soda, pint, vodka, whiskey, whisky, liquor,
+          teetotal`,
         titleVariants: {
           Sobriety: 'sobriety',
           'Staying sober': 'sober',
@@ -154,8 +155,8 @@ export const WELLBEING_DOMAINS: DomainDefinition[] = [
         title: 'Smoking',
         emoji: '🚭',
         strong: `cigarette, smoking, nicotine, smoke free, smoker, cig, vape, vaping,
-          quit smoking, stop smoking, not smoke, ciggie`,
-        weak: 'smoke, quit, craving, patch, gum, lighter, pack',
+          quit smoking, stop smoking, not smoke, ciggie, nicorette, last smoke`,
+        weak: 'smoke, quit, craving, patch, gum, lighter, pack, smoked, tobacco, ashtray, lozenge',
         titleVariants: { 'Quitting smoking': 'quit, craving, patch', Vaping: 'vaping' },
       },
       {
