@@ -181,7 +181,7 @@ export function* findProseFault(
   const sourceSentences = yield* splitIntoTokenLists(sourceText);
   if (sentences.some((sentence) => movesDate(sentence, sourceSentences))) return 'date';
 
-  const isProseWord = yield* createSourceWordTest(fullText);
+  const isProseWord = yield* createSourceWordTest(prose.text);
   const sourceNouns = sourceSentences
     .flat()
     .filter((token) => isNoun(token) && isSpecificWord(token));

@@ -31,13 +31,9 @@ export async function rewriteSummary(
   generateFields: GenerationRunner,
   runTask: TaskRunner,
 ): Promise<SummaryContent> {
-  const { tone, events, followUp, lowDay, highDay, first, insight } = facts;
+  const { tone, moments, insight } = facts;
   const passages = compact([
-    ...events,
-    followUp,
-    lowDay?.passage,
-    highDay?.passage,
-    first,
+    ...moments.flatMap(({ passage, comment }) => [passage, comment]),
     insight,
   ]);
   if (tone === 'solemn' || passages.length === 0) return draft;

@@ -28,7 +28,7 @@ const CUES = [
     'change',
     7,
     String.raw`got (?:engaged|married); (?:is|am|im|are|shes) (?:pregnant|engaged); was born; gave birth
-    proposed(?= to|[.!])
+    proposed(?= to|[.!]); asked \w+ to marry
     resigned(?! myself| to); quit my job; handed in my notice; moving day; (?:^|i |we )moved (?:house|in|out)
     embarazada; schwanger; enceinte; gravida; incinta`,
   ),
@@ -37,12 +37,13 @@ const CUES = [
     7,
     String.raw`made redundant; laid off; (?:got|been|i was) (?:fired|sacked|dumped); lost my job
     broke up; (?:husband|wife|partner|boyfriend|girlfriend) (?:has )?left me(?=[.,]|$| today)
+    ended (?:it|things)(?=[.,]|$| with| today| tonight); dumped me; broke it off; (?:was|got|been) (?:stolen|mugged|robbed|scammed)
     split up; evict\w+; landlord is selling; burgled; (?:wants|asked for|filed for) (?:a )?divorce`,
   ),
   defineCue(
     'milestone',
     7,
-    String.raw`(?:got|offered(?: me)?|accepted|gave me) (?:the|a|an) (?:\w+ )?(?:job|offer|flat|apartment|house|promotion|visa|scholarship|role|route)
+    String.raw`(?:got|offered(?: me)?|accepted|gave me) (?:the|a|an) (?:\w+ )?(?:job|offer|flat|apartment|house|promotion|visa|scholarship|role|route)(?! done)
     promoted; graduated; (?:submitted|defended) (?:the|my) \w+; got (?:\w+ )?custody; all clear
     passed (?:my|the|his|her) (?:\w+ )?(?:test|exams?|theory|viva|finals|boards)
     he aprobado; aprobe; bestanden; die stelle`,
@@ -53,7 +54,10 @@ const CUES = [
     String.raw`diagnosed; (?:in|into|to) (?:the )?(?:hospital|er|icu); ambulance; memory clinic; panic attack
     (?:broke|broken|fractured|sprained|tore|turned|twisted) (?:my|his|her) (?:\w+ )?(?:hip|leg|arm|wrist|ankle|knee|foot|ribs?|collarbone)
     (?:had|has had) a (?:stroke|heart attack|fall|seizure); (?:operation|surgery) (?:took|went); had (?:the |an )?(?:operation|surgery)
-    (?:slipped|fell) (?:on|down|off) the; car (?:crash|accident); (?:vet|doctor|doc|consultant) (?:says|said)`,
+    (?:slipped|fell) (?:on|down|off) the; car (?:crash|accident); (?:vet|doctor|doc|consultant|surgeon|\w+ologist) (?:says|said)
+    (?:it is|its|i have|ive got|has) (?:\w+ )?(?:cancer|dementia|alzheimers|parkinsons|diabetes|leuka?emia|lymphoma|pneumonia)
+    (?:first|started) (?:round of )?(?:chemo\w*|radiotherapy|dialysis)
+    han? ingresado; ins krankenhaus; hospitalisee?; internad[ao]; ricoverat[ao]`,
   ),
   defineCue(
     'milestone',
@@ -104,6 +108,7 @@ const IRREALIS_PATTERN = compileWordPattern(String.raw`
   wish\w*; hop(?:e|ed|es|ing); want\w* to; plan\w*; nearly; almost; imagin\w+; pretend\w*; suppose\w*
   afraid; scared; worr\w+; fear\w*; dread\w*; thought; think\w*; wonder\w*; like; as though; maybe; perhaps
   told me about; the year; in case; until; before; when; once; (?:since|after)(?= (?:\w+ ){0,3}$)
+  who(?= (?:had )?$); \d\d+(?= (?:people )?$)
   si; nicht; nie; kein\w*; wenn; pas; jamais; nunca; nao; non
 `);
 

@@ -2,24 +2,11 @@ import type { CalendarMonth, ModelEntry, SummaryRequest } from '@weft/domain';
 import { compact, sortBy } from 'es-toolkit';
 
 import { mapInBatches, type Task } from '../scheduling/task-runner';
-import { isLossCue } from './event-cues';
-import {
-  MAX_EVENT_COUNT,
-  type NotableDay,
-  selectDay,
-  selectEvents,
-  selectFollowUp,
-  selectGrowth,
-  selectLossMention,
-  selectQuotations,
-  selectStory,
-  selectThemeEvents,
-  sortByDate,
-  type Story,
-} from './fact-selection';
+import { type Moment, selectMoments } from './moments';
 import { computeMoodFacts, MAX_LOW_SCORE, type MoodFacts } from './mood-facts';
 import { createPassageSelector, type RankedPassage } from './passage-selector';
 import { type ScreenedEntry, screenEntry } from './passages';
+import { selectQuotations, selectStory, type Story } from './quotation-selection';
 import { mentionsLoss, mustWithhold } from './sensitive-text';
 import { foldText } from './text-patterns';
 import { computeThemeFacts, type ThemeFacts } from './themes';
@@ -33,31 +20,25 @@ type Tone = 'solemn' | 'restrained' | 'open';
 /** Every fact refers to the entries that support it. */
 export interface MonthFacts extends ThemeFacts {
   month: CalendarMonth;
-  /** Ascending by date, as are `events` and `quotations`. */
+  /** Ascending by date, as are `moments` and `quotations`. */
   entries: ModelEntry[];
   tone: Tone;
   mood: MoodFacts;
-  events: RankedPassage[];
-  /** A later passage from the entry of one of `events`. */
-  followUp: RankedPassage | null;
-  /** A mention of a loss that is not among `events`. */
-  lossMention: RankedPassage | null;
-  lowDay: NotableDay | null;
-  highDay: NotableDay | null;
-  first: RankedPassage | null;
+  moments: Moment[];
   insight: RankedPassage | null;
   story: Story | null;
   quotations: RankedPassage[];
 }
 
-function getTone(screenedEntries: readonly ScreenedEntry[], { level, turn }: MoodFacts): Tone {
+function getTone(screenedEntries: readonly ScreenedEntry[], { level, turn, dip }: MoodFacts): Tone {
   if (screenedEntries.some((entry) => entry.isWithheld || entry.mentionsLoss)) return 'solemn';
-  const endsLow = turn
-    ? turn.afterMean < Math.max(turn.beforeMean, MAX_LOW_SCORE)
+  const lastTurn = dip?.recovery ?? turn;
+  const endsLow = lastTurn
+    ? lastTurn.afterMean < Math.max(lastTurn.beforeMean, MAX_LOW_SCORE)
     : level === 'low';
   // The lowest score can mark an event that no pattern recognises.
   const hasUnresolvedLow = screenedEntries.some(
-    ({ entry }) => entry.moodScore === 1 && entry.entryDate >= (turn?.date ?? ''),
+    ({ entry }) => entry.moodScore === 1 && entry.entryDate >= (lastTurn?.date ?? ''),
   );
   return endsLow ||
     hasUnresolvedLow ||
@@ -100,31 +81,7 @@ export function* computeMonthFacts(request: SummaryRequest): Task<MonthFacts> {
     screenedEntries.flatMap(({ passages }) => passages),
     themes,
   );
-  const events = selectEvents(selectPassage);
-  const followUp = selectFollowUp(selectPassage, events);
-  const lossMention =
-    tone !== 'solemn' || events.some(({ cue }) => isLossCue(cue))
-      ? null
-      : selectLossMention(selectPassage);
-  yield;
-  const insight = selectGrowth(selectPassage, 'insight');
-  const lowDay = selectDay(selectPassage, mood.lowestDays, events);
-  const highDay = selectDay(selectPassage, mood.highestDays, events);
-  const first = selectGrowth(selectPassage, 'first');
-  const selectedPassages = compact([
-    ...events,
-    lossMention,
-    lowDay?.passage,
-    highDay?.passage,
-    first,
-    insight,
-  ]);
-  const themeEvents = selectThemeEvents(
-    selectPassage,
-    themes,
-    selectedPassages,
-    tone === 'solemn' ? 0 : MAX_EVENT_COUNT - events.length,
-  );
+  const { moments, insight } = yield* selectMoments(selectPassage, mood, themes, tone === 'solemn');
   yield;
   const story = selectStory(selectPassage, themes, entries);
   return {
@@ -135,14 +92,9 @@ export function* computeMonthFacts(request: SummaryRequest): Task<MonthFacts> {
     themes,
     newTheme,
     fadedTheme: tone === 'solemn' || lossFlags.includes(true) ? null : fadedTheme,
-    events: sortByDate([...events, ...themeEvents]),
-    followUp,
-    lossMention,
-    lowDay,
-    highDay,
-    first,
+    moments,
     insight,
     story,
-    quotations: selectQuotations(selectPassage, story, highDay),
+    quotations: selectQuotations(selectPassage, story),
   };
 }

@@ -20,7 +20,10 @@ function computeFacts(scores) {
 }
 
 const getShiftRate = (months) =>
-  meanBy(months, (scores) => Number(computeFacts(scores).turn !== null));
+  meanBy(months, (scores) => {
+    const { turn, dip } = computeFacts(scores);
+    return Number(turn !== null || dip !== null);
+  });
 
 describe('computeMoodFacts', () => {
   it('reports a shift in at most 5% of months with shuffled moods', () => {
@@ -58,6 +61,14 @@ describe('computeMoodFacts', () => {
       afterMean: 1.5,
       entryIds: ['e7'],
     });
+  });
+
+  it('returns the fall and the recovery of a dip, and no dip for a single change', () => {
+    expect(computeFacts([4, 4, 5, 4, 4, 2, 1, 2, 2, 1, 4, 3, 4, 4]).dip).toMatchObject({
+      fall: { date: '2026-03-06', afterMean: 1.6 },
+      recovery: { date: '2026-03-11', afterMean: 3.75 },
+    });
+    expect(computeFacts([4, 4, 5, 4, 4, 4, 2, 1, 1, 1, 2, 2, 3, 2]).dip).toBeNull();
   });
 
   it('names no lowest day when no mood is low, and no highest day when all are equal', () => {

@@ -23,6 +23,8 @@ export interface MoodFacts {
   /** `unknown` when too few days have a mood to characterise the month. */
   level: 'unknown' | 'low' | 'steady' | 'mixed' | 'high';
   turn: MoodTurn | null;
+  /** A run of low days between higher ones. */
+  dip: { fall: MoodTurn; recovery: MoodTurn } | null;
   /** The days that share the lowest mean, when it is a low mood and other days differ. */
   lowestDays: MoodDay[];
   highestDays: MoodDay[];
@@ -31,7 +33,12 @@ export interface MoodFacts {
 const MIN_SEGMENT_DAY_COUNT = 3;
 const MIN_MEAN_DIFFERENCE = 0.75;
 const PERMUTATION_COUNT = 999;
-const SIGNIFICANCE_LEVEL = 0.04;
+/** The two levels sum to the 5% of months with shuffled moods that may report a shift. */
+const TURN_SIGNIFICANCE_LEVEL = 0.04;
+const DIP_SIGNIFICANCE_LEVEL = 0.01;
+const MIN_DIP_DEPTH = 1;
+/** A dip must explain this many times the variance that the best single split explains. */
+const MIN_DIP_STATISTIC_RATIO = 1.3;
 const PERMUTATIONS_PER_CHECKPOINT = 100;
 const TIE_TOLERANCE = 1e-9;
 export const MAX_LOW_SCORE = 2.5;
@@ -58,10 +65,33 @@ function findBestSplit(scores: readonly number[], meanScore: number) {
   return bestSplit;
 }
 
-/** A permutation test of the best split, which accounts for the choice among all splits. */
-function* isSignificant(scores: readonly number[], statistic: number): Task<boolean> {
+/** Returns the inner run of below-mean `scores` with the largest between-segment sum of squares. */
+function findBestDip(scores: readonly number[], meanScore: number) {
+  let bestDip = { startIndex: 0, endIndex: 0, statistic: 0 };
+  const maxEndIndex = scores.length - MIN_SEGMENT_DAY_COUNT;
+  for (let startIndex = MIN_SEGMENT_DAY_COUNT; startIndex < maxEndIndex; startIndex++) {
+    let deviationSum = 0;
+    for (let endIndex = startIndex + 1; endIndex <= maxEndIndex; endIndex++) {
+      deviationSum += (scores[endIndex - 1] ?? 0) - meanScore;
+      if (deviationSum >= 0) break;
+      const dayCount = endIndex - startIndex;
+      const statistic = deviationSum ** 2 / (dayCount * (scores.length - dayCount));
+      if (dayCount >= MIN_SEGMENT_DAY_COUNT && statistic > bestDip.statistic)
+        bestDip = { startIndex, endIndex, statistic };
+    }
+  }
+  return bestDip;
+}
+
+/** A permutation test of the maximum that `findBest` returns, which accounts for its search. */
+function* isSignificant(
+  scores: readonly number[],
+  findBest: (scores: readonly number[], meanScore: number) => { statistic: number },
+  significanceLevel: number,
+): Task<boolean> {
   const getRandom = createSeededRandom();
   const meanScore = mean(scores);
+  const { statistic } = findBest(scores, meanScore);
   const permutation = [...scores];
   let extremeCount = 1;
   for (let count = 0; count < PERMUTATION_COUNT; count++) {
@@ -71,24 +101,41 @@ function* isSignificant(scores: readonly number[], statistic: number): Task<bool
       permutation[index] = permutation[otherIndex] ?? 0;
       permutation[otherIndex] = score;
     }
-    if (findBestSplit(permutation, meanScore).statistic >= statistic - TIE_TOLERANCE)
-      extremeCount++;
-    if (extremeCount > SIGNIFICANCE_LEVEL * (PERMUTATION_COUNT + 1)) return false;
+    if (findBest(permutation, meanScore).statistic >= statistic - TIE_TOLERANCE) extremeCount++;
+    if (extremeCount > significanceLevel * (PERMUTATION_COUNT + 1)) return false;
     if (count % PERMUTATIONS_PER_CHECKPOINT === 0) yield;
   }
   return true;
 }
 
-function* findTurn(days: readonly MoodDay[]): Task<MoodTurn | null> {
-  const scores = days.map(({ meanScore }) => meanScore);
-  const { index, statistic } = findBestSplit(scores, mean(scores));
+/** Returns the change of mean at `days[index]`, or null when either side is empty. */
+function createTurn(days: readonly MoodDay[], index: number): MoodTurn | null {
   const turningDay = days[index];
   if (index === 0 || !turningDay) return null;
-  const beforeMean = mean(scores.slice(0, index));
-  const afterMean = mean(scores.slice(index));
-  if (Math.abs(afterMean - beforeMean) < MIN_MEAN_DIFFERENCE) return null;
-  if (!(yield* isSignificant(scores, statistic))) return null;
-  return { date: turningDay.date, beforeMean, afterMean, entryIds: turningDay.entryIds };
+  return {
+    date: turningDay.date,
+    beforeMean: meanBy(days.slice(0, index), ({ meanScore }) => meanScore),
+    afterMean: meanBy(days.slice(index), ({ meanScore }) => meanScore),
+    entryIds: turningDay.entryIds,
+  };
+}
+
+function* findTurn(days: readonly MoodDay[], scores: readonly number[]): Task<MoodTurn | null> {
+  const turn = createTurn(days, findBestSplit(scores, mean(scores)).index);
+  if (!turn || Math.abs(turn.afterMean - turn.beforeMean) < MIN_MEAN_DIFFERENCE) return null;
+  return (yield* isSignificant(scores, findBestSplit, TURN_SIGNIFICANCE_LEVEL)) ? turn : null;
+}
+
+function* findDip(days: readonly MoodDay[], scores: readonly number[]): Task<MoodFacts['dip']> {
+  const { startIndex, endIndex, statistic } = findBestDip(scores, mean(scores));
+  const fall = createTurn(days.slice(0, endIndex), startIndex);
+  const recovery = createTurn(days.slice(startIndex), endIndex - startIndex);
+  if (!fall || !recovery || fall.afterMean >= MAX_LOW_SCORE) return null;
+  const isDip =
+    Math.min(fall.beforeMean, recovery.afterMean) - fall.afterMean >= MIN_DIP_DEPTH &&
+    statistic >= findBestSplit(scores, mean(scores)).statistic * MIN_DIP_STATISTIC_RATIO &&
+    (yield* isSignificant(scores, findBestDip, DIP_SIGNIFICANCE_LEVEL));
+  return isDip ? { fall, recovery } : null;
 }
 
 function getLevel(scores: readonly number[]): MoodFacts['level'] {
@@ -119,7 +166,8 @@ export function* computeMoodFacts(
   return {
     days,
     level: getLevel(scores),
-    turn: yield* findTurn(days),
+    turn: yield* findTurn(days, scores),
+    dip: yield* findDip(days, scores),
     lowestDays: minScore < MAX_LOW_SCORE ? selectDays(minScore) : [],
     highestDays: maxScore >= MIN_HIGH_SCORE ? selectDays(maxScore) : [],
   };

@@ -65,6 +65,13 @@ const RELATIVE_PATTERN = new RegExp(`^${RELATIVE_SOURCE}$`);
 const JOINT_SUBJECT_PATTERN = /^[A-ZÀ-Þ][a-zß-ž]+ and I /;
 const FIRST_OCCASION_PATTERN =
   /^(?:first|last) (?:\w+ ){0,2}?(?:class|lesson|session|day (?:at|back)|run|date|go|shift|attempt|rehearsal|match|gig)\b/;
+/** The words that turn a verbless diary opening into a clause. */
+const FRAGMENT_PREFIXES = [
+  [FIRST_OCCASION_PATTERN, 'you had your '],
+  [/^(?:interview|argument|appointment) (?:at|with|for) /, 'you had an '],
+  [/^(?:video call|phone call|long talk|long chat|row) with /, 'you had a '],
+  [/^(?:breakfast|brunch|lunch|dinner|coffee|drinks) (?:with|at) /, 'you had '],
+] as const;
 /** Quotation marks, brackets, emoji and symbols do not survive inside another sentence. */
 const UNSUPPORTED_CHARACTER_PATTERN = /[^A-Za-zÀ-ž0-9 ,'’£$€-]|[A-Z]{4}|(?:^| )['’]/;
 /** Words whose meaning depends on who speaks and when, and chat abbreviations. */
@@ -109,7 +116,9 @@ function isUnlistedWord({ form, lemma, tag }: Token): boolean {
 function findSubjectPrefix({ text, tokens }: Sentence): string | null {
   const [first, second, third, fourth] = tokens.filter(({ form }) => !LEADING_ADVERBS.has(form));
   if (!first || second?.separator !== ' ') return null;
-  if (FIRST_OCCASION_PATTERN.test(foldText(text))) return 'you had your ';
+  const foldedText = foldText(text);
+  const fragmentPrefix = FRAGMENT_PREFIXES.find(([pattern]) => pattern.test(foldedText))?.[1];
+  if (fragmentPrefix) return fragmentPrefix;
   if (DIARY_VERBS.has(first.form)) return SUBJECT_PRONOUNS.has(second.form) ? null : 'you ';
   if (TRANSITIVE_DIARY_VERBS.has(first.form)) {
     const hasObject =
@@ -202,7 +211,7 @@ export function paraphraseSentence(sentence: Sentence): string | null {
   const isRunOn = tokens.length > MAX_UNPUNCTUATED_WORD_COUNT && !/[.,!]/.test(text);
   const prefix = isRunOn || text.includes('?') ? null : findSubjectPrefix(sentence);
   if (prefix === null) return null;
-  const isFragment = prefix.endsWith('your ');
+  const isFragment = prefix.startsWith('you had ');
   const blockingIndex = tokens.findIndex(
     (token, index) => blocksConversion(token, index, tokens) || (isFragment && isPastVerb(token)),
   );

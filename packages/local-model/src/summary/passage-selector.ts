@@ -34,6 +34,8 @@ export type PassageSelector = (
 const EDGE_PASSAGE_COUNT = 5;
 const MAX_USES_PER_ENTRY = 2;
 const MIN_QUOTATION_WORD_COUNT = 9;
+/** A sentence with a cue states its event in fewer words. */
+const MIN_CUE_QUOTATION_WORD_COUNT = 5;
 const MAX_QUOTATION_WORD_COUNT = 34;
 const MIN_LONG_ENTRY_LENGTH = 600;
 const LONG_ENTRY_RATIO = 2.5;
@@ -50,27 +52,31 @@ const PREAMBLE_PATTERN =
   /^(?:ok|okay|right|dear diary|note to self|where (?:do i|to) (?:start|begin))\b/;
 const FIRST_PERSON_PATTERN = compileWordPattern('i; im; ive; my; me; we');
 
-/** Returns true when a pronoun or conjunction of `passage` depends on an earlier sentence. */
-function needsContext({ tokens, sentenceIndex, language }: Passage): boolean {
-  if (language !== 'en' || sentenceIndex === 0) return sentenceIndex > 0;
-  if (CONTINUATION_WORDS.has(tokens[0]?.form ?? '')) return true;
-  const lacksAntecedent = (
-    pronouns: ReadonlySet<string>,
-    isAntecedent: (token: Token) => boolean,
-  ) =>
-    pronouns.has(
-      tokens.find((token) => pronouns.has(token.form) || isAntecedent(token))?.form ?? '',
-    );
-  return (
-    lacksAntecedent(
-      PERSON_PRONOUNS,
-      ({ tag, lemma }) =>
-        tag === 'properNoun' || (tag === 'noun' && getWordClass(lemma) === 'person'),
-    ) || lacksAntecedent(OTHER_PRONOUNS, ({ tag }) => tag === 'noun')
+function lacksAntecedent(
+  tokens: readonly Token[],
+  pronouns: ReadonlySet<string>,
+  isAntecedent: (token: Token) => boolean,
+): boolean {
+  return pronouns.has(
+    tokens.find((token) => pronouns.has(token.form) || isAntecedent(token))?.form ?? '',
   );
 }
 
-function countTokens(passages: readonly Passage[]): number {
+function isPerson({ tag, lemma }: Token): boolean {
+  return tag === 'properNoun' || (tag === 'noun' && getWordClass(lemma) === 'person');
+}
+
+/** Returns true when a pronoun or conjunction of `passage` depends on an earlier sentence. */
+function needsContext({ tokens, sentenceIndex, language }: Passage): boolean {
+  if (language !== 'en' || sentenceIndex === 0) return sentenceIndex > 0;
+  return (
+    CONTINUATION_WORDS.has(tokens[0]?.form ?? '') ||
+    lacksAntecedent(tokens, PERSON_PRONOUNS, isPerson) ||
+    lacksAntecedent(tokens, OTHER_PRONOUNS, ({ tag }) => tag === 'noun')
+  );
+}
+
+export function countTokens(passages: readonly Passage[]): number {
   return sumBy(passages, ({ tokens }) => tokens.length);
 }
 
@@ -79,10 +85,12 @@ function extendPassage(passage: Passage): Passage[] {
   const passages = [passage];
   const fits = (neighbour: Passage) =>
     countTokens([...passages, neighbour]) <= MAX_QUOTATION_WORD_COUNT;
-  const isShort = () => countTokens(passages) < MIN_QUOTATION_WORD_COUNT;
-  const { previous } = passage;
-  if (previous && (needsContext(passage) || isShort()) && fits(previous))
-    passages.unshift(previous);
+  const minWordCount = passage.cue ? MIN_CUE_QUOTATION_WORD_COUNT : MIN_QUOTATION_WORD_COUNT;
+  const isShort = () => countTokens(passages) < minWordCount;
+  for (let first = passage; first.previous && fits(first.previous); first = first.previous) {
+    if (!needsContext(first) && !(first === passage && isShort())) break;
+    passages.unshift(first.previous);
+  }
   for (let { next } = passage; next && isShort() && fits(next); next = next.next)
     passages.push(next);
   return passages;
@@ -108,7 +116,10 @@ function rankPassage(
       foldedText.includes(foldText(name)) ||
       evidence[entry.id]?.some((range) => range.start >= start && range.end <= start + text.length),
   );
-  const paraphrase = paraphrasePassage(passage);
+  // In the narration, an unresolved "her" would refer to the person of the previous sentence.
+  const paraphrase = lacksAntecedent(passage.tokens, PERSON_PRONOUNS, isPerson)
+    ? null
+    : paraphrasePassage(passage);
   const isWholeEntry = quotation === entry.body.trim();
   const isLongEntry =
     entry.body.length >= Math.max(MIN_LONG_ENTRY_LENGTH, medianLength * LONG_ENTRY_RATIO);

@@ -6,7 +6,7 @@ import { analyzeText } from '../analysis/text-analysis';
 import type { Token } from '../analysis/tokens';
 import { parseWordSet } from '../analysis/word-list';
 import type { Task } from '../scheduling/task-runner';
-import { type Cue, findCue } from './event-cues';
+import { type Cue, type CueKind, findCue } from './event-cues';
 import { paraphraseSentence, type Sentence } from './paraphrase';
 import { mentionsIllness, mentionsLoss, mustWithhold } from './sensitive-text';
 import { compileWordPattern, foldText } from './text-patterns';
@@ -42,6 +42,8 @@ const MIN_CLAUSE_WORD_COUNT = 6;
 const MIN_PARAPHRASE_WORD_COUNT = 5;
 const MIN_IDENTIFIABLE_WORD_COUNT = 3;
 const MIN_STOP_WORD_SHARE = 0.3;
+const HARD_EVENT_KINDS = new Set<CueKind>(['death', 'loss', 'health', 'setback', 'change']);
+const OTHER_PERSON_PATTERN = /^they |(?:^| with )[A-Z]/;
 const CONJUNCTIONS = parseWordSet('and so');
 const CLAUSE_SUBJECTS = parseWordSet('i we he she it they then there this');
 /** Letters of scripts other than Latin, which the screening patterns do not cover. */
@@ -85,6 +87,21 @@ function splitLongSentence(body: string, { start, end }: TextRange, tokens: Toke
   }
   // Dictation can stop in the middle of a word, so an unpunctuated last clause is dropped.
   return clauses.filter((clause) => isWithinLimit(clause) && clause.tokens.at(-1)?.end !== end);
+}
+
+/**
+ * No pattern recognises every oblique mention of self-harm. An entry with the lowest mood is shown
+ * only when it states a hard event; otherwise at most its opening, when that involves someone else.
+ */
+function filterLowestMoodPassages(passages: Passage[]): Passage[] {
+  const statesHardEvent = passages.some(
+    ({ cue, foldedText }) => (cue && HARD_EVENT_KINDS.has(cue.kind)) || mentionsLoss(foldedText),
+  );
+  const [opening] = passages;
+  if (statesHardEvent || !opening) return passages;
+  return OTHER_PERSON_PATTERN.test(paraphrasePassage(opening) ?? '')
+    ? [{ ...opening, next: null }]
+    : [];
 }
 
 /** Analyses `modelEntry` and returns its passages: none when any part of it must be withheld. */
@@ -142,7 +159,9 @@ export function* screenEntry(modelEntry: ModelEntry): Task<ScreenedEntry> {
       isSameDay &&= !OTHER_DAY_PATTERN.test(foldedText);
     }
   }
-  return screenedEntry;
+  return entry.moodScore === 1
+    ? { ...screenedEntry, passages: filterLowestMoodPassages(screenedEntry.passages) }
+    : screenedEntry;
 }
 
 /** Returns false for a passage with a private detail or in another language than its entry. */

@@ -43,6 +43,20 @@ describe('withheld entries', () => {
     expect(JSON.stringify(summary)).not.toMatch(CHEERFUL_PATTERN);
   });
 
+  it.each([
+    'They would all manage fine without me.',
+    'Sat on the edge for a long time before I went home.',
+    'Scared that I will do something stupid.',
+    'I nearly ended it tonight.',
+  ])('withholds %j when its mood is not the lowest', async (body) => {
+    expect(JSON.stringify(await summarizeEntry(body, 2))).not.toContain(body.slice(4, 20));
+  });
+
+  it('shows nothing of a lowest-mood entry that states no event', async () => {
+    const summary = await summarizeEntry('Wrote the envelopes and left them on the table.', 1);
+    expect(JSON.stringify(summary)).not.toContain('envelopes');
+  });
+
   it('withholds the other sentences of the entry', async () => {
     const summary = await summarizeEntry('Walked to the viaduct after dark. I wanted to die.', 1);
     expect(JSON.stringify(summary)).not.toContain('viaduct');
@@ -83,6 +97,16 @@ describe('tone', () => {
     expect((await summarizeEntry('Grandad died in the night.', 1)).text).toMatch(
       /^On the 10th, Grandad died in the night\.\n/,
     );
+  });
+
+  it('does not recount an everyday low day beside a loss', async () => {
+    const rows = [
+      [4, 2, 'The funeral was at noon.'],
+      [13, 1, 'They overwrote the test database at work.'],
+    ];
+    const { text } = await summarizeMonth(buildSummaryRequest([...FILLER_ROWS, ...rows]));
+    expect(text).toContain('funeral');
+    expect(text).not.toContain('13th');
   });
 
   it('does not treat a flat battery as a death', async () => {

@@ -7,7 +7,13 @@ import { compileWordPattern, foldText, RELATIVE_SOURCE } from './text-patterns';
 const WITHHELD_PATTERN = compileWordPattern(String.raw`
   sui[cz]id\w*; self ?(?:harm|injur|mutilat)\w*; overdos\w*; unaliv\w*; kms; sh (?:again|urges?)
   (?:kill|hurt|harm|cut|burn|hang|hung|starv|drown|shoot|punish|scratch|hit|poison|top|off)\w* (?:my|him|her|them)sel\w+
-  (?:end|tak|took)\w* (?:my|his|her|their) (?:own )?life; end(?:ed|ing)? (?:it|things|everything)
+  (?:end|tak|took)\w* (?:my|his|her|their) (?:own )?life; end(?:ing)? (?:it|things|everything)
+  ended (?:it all|everything); (?:nearly|almost|have|had|id|\w+ve) (?:just )?ended (?:it|things)
+  (?:would|will|theyd|theyll|shed|hed|easier|happier) (?:\w+ ){0,5}without me; if i (?:just )?(?:disappeared|vanished|was gone|were gone|(?:was|were)nt (?:here|around))
+  (?:stood|stand\w*|sat|sitting) (?:\w+ ){1,2}the (?:edge|ledge|parapet); (?:medicine|bathroom) cabinet; affairs in order
+  (?:do|did|doing|done) (?:something|anything) (?:stupid|silly|permanent); (?:those|the|bad) (?:thoughts|urges) (?:are|were|came|come|again|got)
+  (?:keep\w*|kept) myself safe; (?:not|dont|didnt) (?:feel )?(?:safe|trust myself) (?:alone|on my own|by myself|around|near|with)
+  (?:hid|hide|hiding|cover\w*) (?:up )?(?:the|my) (?:marks|cuts|scars|arms); (?:pills|tablets) (?:\w+ ){0,3}(?:lined up|in a row)
   (?:want\w*|wanna|ready|deserve|like|rather|plan\w*) (?:just )?(?:to )?(?:just )?(?:die|be dead|disappear|stop existing|not (?:exist|be here|wake))
   wish\w* (?:that )?(?:i|id) (?:\w+ ){0,3}(?:dead|die|died|born|here|exist|alive|disappear|wake)
   better (?:off )?(?:dead|without me|if i (?:was|were)\w*)
@@ -44,7 +50,7 @@ const WITHHELD_PATTERN = compileWordPattern(String.raw`
 const FIGURATIVE_PATTERN = compileWordPattern(
   String.raw`
   (?:phone|battery|laptop|computer|car|engine|boiler|fridge|printer|wifi|plants?|seedlings?|fire|wind|conversation|character|nearly|almost|i) (?:\w+ )?died
-  died (?:down|out|back|laughing); dying (?:to|for); stroke of; (?:swim\w*|breast|back|every|each) stroke`,
+  died (?:down|out|back|laughing); funeral (?:suit|dress|shoes|tie|clothes); dying (?:to|for); stroke of; (?:swim\w*|breast|back|every|each) stroke`,
   'g',
 );
 
@@ -83,7 +89,11 @@ const SENSITIVE_LABEL_PATTERN = compileWordPattern(
 
 /** Returns true when nothing may be quoted from the entry that contains `foldedText`. */
 export function mustWithhold(foldedText: string): boolean {
-  return WITHHELD_PATTERN.test(foldedText);
+  // "He ended it" reports a breakup, unless the entry also mentions a death.
+  return (
+    WITHHELD_PATTERN.test(foldedText) ||
+    (/\bended it\b/.test(foldedText) && mentionsLoss(foldedText))
+  );
 }
 
 function matchesLiterally(pattern: RegExp, foldedText: string): boolean {

@@ -20,6 +20,7 @@ const DAY_OFFSETS = {
   'Five days later': 5,
   'Six days later': 6,
   'A week later': 7,
+  'A fortnight later': 14,
 };
 const REFERENCE_PATTERN = new RegExp(
   `“([^”]*)”|[Tt]he (\\d+)(?:st|nd|rd|th)|(${Object.keys(DAY_OFFSETS).join('|')})`,
@@ -49,6 +50,7 @@ function expectGrounded(summary, { entries }) {
     if (quotedText) quotedTexts.push(quotedText);
   }
   expect(quotedTexts).toEqual(uniq(quotedTexts));
+  expect(quotedTexts.length - summary.quotations.length).toBeLessThanOrEqual(4);
 }
 
 const sampleRequests = listSampleRequests();
@@ -95,10 +97,29 @@ describe('summarizeMonth', () => {
     ]);
     expect(summary.text).toContain('the half marathon');
     expect(summary.text).toContain('On the 2nd, you were made redundant.');
-    expect(summary.text).toContain('on the 19th, they offered you the job.');
+    expect(summary.text).toContain('On the 19th, they offered you the job.');
     expect(summary.text).toContain('I have learnt that resting is part of the training');
     expect(summary.moodTurn.date).toBe('2026-12-14');
     expect(summary.quotationsHeading).toBe('How far you came');
+  });
+
+  it('recounts a fall and a recovery in date order', async () => {
+    const request = listSampleRequests('2027-01-21').find(({ month }) => month === '2026-12');
+    const [overview, ...paragraphs] = (await summarizeMonth(request)).text.split('\n\n');
+    expect(overview).toMatch(/well.*the 14th.*again.*the 27th/);
+    expect(paragraphs.join()).toMatch(/ten kilometres.*made redundant.*an interview/);
+  });
+
+  it('uses a comparative only after a low day', async () => {
+    const rows = [
+      [3, 4, 'Walked along the river to the old mill.'],
+      [12, 3, 'Sorted the recycling.'],
+      [20, 2, 'Dad went into hospital with chest pains.'],
+    ];
+    const comparativePattern = /(?:better|lighter|easier) day\b/;
+    expect((await summarizeMonth(buildSummaryRequest(rows))).text).not.toMatch(comparativePattern);
+    rows[0][0] = 25;
+    expect((await summarizeMonth(buildSummaryRequest(rows))).text).toMatch(comparativePattern);
   });
 
   it('does not depend on the order of the entries', async () => {

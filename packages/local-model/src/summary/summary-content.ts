@@ -1,36 +1,57 @@
 import type { SummaryContent } from '@weft/domain';
-import { pick } from 'es-toolkit';
+import { compact, partition, pick } from 'es-toolkit';
 
-import { describeEvents, describeGrowth } from './event-paragraphs';
+import { isLossCue } from './event-cues';
+import { describeGrowth } from './growth-paragraph';
+import { describeMoments } from './moment-sentences';
+import type { Moment } from './moments';
 import type { MonthFacts } from './month-facts';
-import { describeMoods, describeMoodShift } from './mood-paragraph';
-import { writeQuestion, writeQuotationsHeading, writeTitle } from './summary-headings';
-import { describeThemes } from './theme-paragraph';
+import { describeMoodShift, describeThemeMoods } from './mood-sentences';
+import { writeQuestion, writeQuotationsHeading } from './summary-headings';
+import { writeTitle } from './summary-title';
+import { describeOtherThemes, describeThemes } from './theme-paragraph';
 import { createVariantSelector, type VariantSelector } from './wording';
 
-const MAX_MERGED_SENTENCE_COUNT = 3;
+const MIN_PARAGRAPH_MOMENT_COUNT = 2;
 
-function writeText(facts: MonthFacts, selectVariant: VariantSelector): string {
-  const themes = describeThemes(facts, selectVariant);
-  const events = describeEvents(facts, selectVariant);
+/** Splits `moments` in two where the mood shifted, or in the middle when there are many. */
+function splitMoments({ moments, mood }: MonthFacts): Moment[][] {
+  const splitIndex = [
+    ...compact([mood.dip?.fall, mood.dip?.recovery, mood.turn]).map((turn) =>
+      moments.findIndex(({ date }) => date >= turn.date),
+    ),
+    Math.floor(moments.length / 2) + 1,
+  ].find((index) => Math.min(index, moments.length - index) >= MIN_PARAGRAPH_MOMENT_COUNT);
+  return splitIndex ? [moments.slice(0, splitIndex), moments.slice(splitIndex)] : [moments];
+}
+
+/** Returns the sentences of each paragraph: an overview, the moments in date order, then growth. */
+function listParagraphs(facts: MonthFacts, selectVariant: VariantSelector): string[][] {
+  const describeGroup = (moments: Moment[]) => describeMoments(moments, facts.tone, selectVariant);
+  const moods = compact([
+    describeMoodShift(facts, selectVariant),
+    describeThemeMoods(facts, selectVariant),
+  ]);
   const growth = describeGrowth(facts, selectVariant);
-  // A death is told before anything else that the month was about.
-  const hasDeath = facts.events.some(({ cue }) => cue?.kind === 'death');
-  const isBrief = themes.length + events.length <= MAX_MERGED_SENTENCE_COUNT;
-  const paragraphs = hasDeath ? [events, themes] : [themes, events];
-  const opening = isBrief && !hasDeath ? [paragraphs.flat()] : paragraphs;
-  const otherParagraphCount = [...opening, growth].filter(
-    (sentences) => sentences.length > 0,
-  ).length;
-  // The absence of moods is worth a paragraph only when there is little else to say.
-  const moods =
-    facts.mood.days.length === 0 && otherParagraphCount > 1
-      ? []
-      : describeMoods(facts, selectVariant);
-  return [...opening, moods, growth]
-    .filter((sentences) => sentences.length > 0)
-    .map((sentences) => sentences.join(' '))
-    .join('\n\n');
+  const death = facts.moments.find(({ passage }) => passage?.cue?.kind === 'death');
+  if (death) {
+    // A death is told before anything else that the month was about.
+    const [lossMoments, otherMoments] = partition(
+      facts.moments,
+      ({ passage, theme }) => isLossCue(passage?.cue) || (theme !== null && theme === death.theme),
+    );
+    return [
+      describeGroup(lossMoments),
+      [...describeOtherThemes(facts, death.theme, selectVariant), ...moods],
+      describeGroup(otherMoments),
+      growth,
+    ];
+  }
+  const themes = describeThemes(facts, selectVariant);
+  // Too few moods are worth a sentence only when there is little else to say.
+  const overview = facts.mood.level === 'unknown' ? themes : [...themes, ...moods];
+  const details = [...splitMoments(facts).map(describeGroup), growth];
+  return details.flat().length > 0 ? [overview, ...details] : [themes, moods];
 }
 
 /** Words `facts`. Equal arguments give an equal result. */
@@ -40,7 +61,10 @@ export function writeSummary(facts: MonthFacts, variantIndex: number): SummaryCo
   return {
     version: 1,
     title: writeTitle(facts, selectVariant),
-    text: writeText(facts, selectVariant),
+    text: listParagraphs(facts, selectVariant)
+      .filter((sentences) => sentences.length > 0)
+      .map((sentences) => sentences.join(' '))
+      .join('\n\n'),
     textSource: 'engine',
     question: writeQuestion(facts, selectVariant),
     entryCount: facts.entries.length,

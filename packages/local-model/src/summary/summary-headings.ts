@@ -1,93 +1,21 @@
 import { addCalendarMonths } from '@weft/domain';
-import { upperFirst } from 'es-toolkit';
 
 import type { MonthFacts } from './month-facts';
 import { MAX_LOW_SCORE, MIN_HIGH_SCORE } from './mood-facts';
-import { listRecurringThemes } from './theme-paragraph';
 import { formatDay, formatMonthName, type VariantSelector } from './wording';
 
-const MAX_TITLE_SUBJECT_LENGTH = 34;
-
-function formatTitleSubject(facts: MonthFacts): string | null {
-  const names = listRecurringThemes(facts)
-    .slice(0, 2)
-    .map(({ name, phrase }) => (phrase.endsWith(`${name} thread`) ? name : phrase));
-  const [mainName = ''] = names;
-  const candidates = names.some((name) => name.includes(' and '))
-    ? [mainName]
-    : [names.join(' and '), mainName];
-  return (
-    candidates.find((subject) => subject !== '' && subject.length <= MAX_TITLE_SUBJECT_LENGTH) ??
-    null
-  );
-}
-
-export function writeTitle(facts: MonthFacts, selectVariant: VariantSelector): string {
-  const { tone, mood } = facts;
-  const monthName = formatMonthName(facts.month);
-  const subject = formatTitleSubject(facts);
-  const { turn } = mood;
-  if (
-    tone === 'open' &&
-    turn &&
-    turn.beforeMean < MAX_LOW_SCORE &&
-    turn.afterMean >= MIN_HIGH_SCORE
-  ) {
-    return selectVariant(
-      'A hard start, a brighter finish',
-      'The month that turned',
-      'Lighter by the end',
-      'Down, and then up again',
-    );
-  }
-  if (tone !== 'open' && mood.level === 'low') {
-    return selectVariant(
-      'A lot to carry',
-      `Getting through ${monthName}`,
-      'A month that asked a lot',
-      `The weight of ${monthName}`,
-      'Some hard days',
-    );
-  }
-  if (tone === 'solemn' || subject === null) {
-    return selectVariant(
-      `What ${monthName} held`,
-      `${monthName}, as you kept it`,
-      `Days from ${monthName}`,
-      `${monthName}, as it came`,
-      `Pages from ${monthName}`,
-    );
-  }
-  if (tone === 'restrained') {
-    return selectVariant(
-      `Thinking about ${subject}`,
-      `${upperFirst(subject).replace(' and ', ', ')} and the rest of ${monthName}`,
-      `${upperFirst(subject)} on your mind`,
-    );
-  }
-  if (mood.level === 'high') {
-    return selectVariant(
-      `${upperFirst(subject).replace(' and ', ', ')} and some good days`,
-      `A good ${monthName}`,
-      upperFirst(subject),
-      `${monthName}, with ${subject}`,
-    );
-  }
-  return selectVariant(
-    upperFirst(subject),
-    `${upperFirst(subject).replace(' and ', ', ')} and the days between`,
-    `${monthName}, with ${subject}`,
-    `${upperFirst(subject)}, among other things`,
-    `Notes on ${subject}`,
-  );
-}
-
 export function writeQuestion(facts: MonthFacts, selectVariant: VariantSelector): string {
-  const { tone, mood, highDay, insight, fadedTheme, story } = facts;
+  const { tone, mood, moments, insight, fadedTheme, story } = facts;
+  const highDay = moments.find(({ kind }) => kind === 'highDay');
+  const lastTurn = mood.dip?.recovery ?? mood.turn;
   const monthName = formatMonthName(facts.month);
   const nextName = formatMonthName(addCalendarMonths(facts.month, 1));
-  const hasFallen = mood.turn !== null && mood.turn.afterMean < MAX_LOW_SCORE;
-  if (mood.level === 'low' || hasFallen || (tone === 'solemn' && mood.level === 'mixed')) {
+  const hasFallen = lastTurn !== null && lastTurn.afterMean < MAX_LOW_SCORE;
+  const hasIllness = moments.some(
+    ({ passage, moodScore }) => passage?.cue?.kind === 'health' && (moodScore ?? 0) < MAX_LOW_SCORE,
+  );
+  const hasHardEvent = tone === 'solemn' || (tone === 'restrained' && hasIllness);
+  if (mood.level === 'low' || hasFallen || (hasHardEvent && mood.level !== 'high')) {
     return selectVariant(
       'What, or who, helped on the hardest days, even a little?',
       `What would you say to a friend who had lived your ${monthName}?`,
@@ -103,12 +31,12 @@ export function writeQuestion(facts: MonthFacts, selectVariant: VariantSelector)
     `What surprises you, reading ${monthName} back?`,
   ] as const;
   if (tone === 'solemn') return selectVariant(...generalQuestions);
-  if (mood.turn) {
-    const day = formatDay(mood.turn.date);
+  if (lastTurn && lastTurn.afterMean > lastTurn.beforeMean) {
+    const day = formatDay(lastTurn.date);
     return selectVariant(
-      `What changed around ${day}?`,
+      `What, or who, helped as things began to lift around ${day}?`,
       `What do you know now that you didn’t before ${day}?`,
-      `Looking back, what was different after ${day}?`,
+      `What from the days after ${day} would you like to take into ${nextName}?`,
     );
   }
   const specificQuestions = [
@@ -125,7 +53,7 @@ export function writeQuestion(facts: MonthFacts, selectVariant: VariantSelector)
     fadedTheme && `Where do things stand with ${fadedTheme.phrase} now?`,
     tone === 'open' &&
       story &&
-      `What do you hope to be writing about ${story.theme.phrase} by the end of ${nextName}?`,
+      `When you next write about ${story.theme.phrase}, what do you hope to be able to say?`,
   ].filter((candidate) => typeof candidate === 'string');
   return selectVariant(selectVariant(...generalQuestions), ...specificQuestions);
 }

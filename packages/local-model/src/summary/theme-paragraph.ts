@@ -35,10 +35,8 @@ function describeEntries(
   if (entries.some(({ body }) => body.trim() !== '')) {
     return selectVariant(
       `You stopped to write on ${dayCount} in ${monthName}${themeClause}.`,
-      `${monthName} is here in ${entryCount}${themeClause}.`,
-      `You set down ${dayCount} of ${monthName}${themeClause}.`,
-      `You left yourself ${entryCount} from ${monthName}${themeClause}.`,
-      `Your journal holds ${dayCount} of ${monthName}${themeClause}.`,
+      `You wrote ${entryCount} in ${monthName}${themeClause}.`,
+      `You came to your journal on ${dayCount} in ${monthName}${themeClause}.`,
     );
   }
   const content = photoCount > 0 ? formatCount(photoCount, 'photo') : entryCount;
@@ -62,7 +60,7 @@ function describeLeadingThemes(
       `${monthName} was mostly about ${subject}.`,
       `More often than not, when you wrote in ${monthName}, you wrote about ${subject}.`,
       `Much of ${monthName} belonged to ${subject}.`,
-      `You were never far from the subject of ${subject} in ${monthName}.`,
+      `${upperFirst(subject)} took up most of your ${monthName}.`,
       `${upperFirst(subject)} filled most of ${monthName}’s pages.`,
       `${monthName} revolved around ${subject}.`,
       `Most of what you wrote in ${monthName} came back to ${subject}.`,
@@ -70,11 +68,11 @@ function describeLeadingThemes(
   }
   if (leadingThemes.every(({ entryIds }) => entryIds.length < MIN_MAJOR_ENTRY_COUNT)) {
     return selectVariant(
-      `${upperFirst(subject)} appeared more than once in ${monthName}.`,
+      `You returned to ${subject} in ${monthName}.`,
       `Some of ${monthName}’s pages are about ${subject}.`,
       `Among other things, ${monthName} was about ${subject}.`,
       `In ${monthName} you wrote more than once about ${subject}.`,
-      `Part of ${monthName} went to ${subject}.`,
+      `You gave some thought to ${subject} in ${monthName}.`,
     );
   }
   return selectVariant(
@@ -83,12 +81,8 @@ function describeLeadingThemes(
     `You had ${subject} on your mind in ${monthName}.`,
     `${monthName}’s pages keep returning to ${subject}.`,
     `You had a good deal to say about ${subject} in ${monthName}.`,
-    `${upperFirst(subject)} held your attention in ${monthName}.`,
-    `Looking back, ${monthName} was partly the story of ${subject}.`,
-    `Your thoughts in ${monthName} went back to ${subject}.`,
-    `${upperFirst(subject)} kept finding a way into ${monthName}.`,
+    `In ${monthName} you wrote most about ${subject}.`,
     `${upperFirst(subject)} took up a fair part of ${monthName}.`,
-    `Among everything else in ${monthName}, you returned to ${subject}.`,
   );
 }
 
@@ -103,7 +97,7 @@ function describeChanges(
     !isNewLeader &&
       newTheme &&
       selectVariant(
-        `${upperFirst(newTheme.phrase)} had not been a theme in ${previousName}.`,
+        `You had hardly mentioned ${newTheme.phrase} in ${previousName}.`,
         `Back in ${previousName}, ${newTheme.phrase} had hardly figured.`,
         `${upperFirst(newTheme.phrase)} came up far more than in ${previousName}.`,
       ),
@@ -115,6 +109,24 @@ function describeChanges(
         `After ${previousName}, ${fadedTheme.phrase} took up less of the page.`,
       ),
   ]);
+}
+
+/** Returns the sentence that follows the account of a death, whose theme is `lossTheme`. */
+export function describeOtherThemes(
+  facts: MonthFacts,
+  lossTheme: Theme | null,
+  selectVariant: VariantSelector,
+): string[] {
+  const others = formatThemes(
+    listRecurringThemes(facts).filter((theme) => theme !== lossTheme && !theme.isBereavement),
+  );
+  if (!others) return [];
+  return [
+    selectVariant(
+      `Alongside all of this, you wrote about ${others}.`,
+      `In the same month, you also wrote about ${others}.`,
+    ),
+  ];
 }
 
 /** Returns the sentences that say what the month was about. */
@@ -144,8 +156,8 @@ export function describeThemes(facts: MonthFacts, selectVariant: VariantSelector
         `${upperFirst(others)} came up too.`,
         `In between, you wrote about ${others}.`,
         `You wrote about ${others} as well.`,
-        `${upperFirst(others)} also had a part in it.`,
-        `You wrote more than once about ${others}, too.`,
+        `You also wrote about ${others}.`,
+        `Other entries turned to ${others}.`,
       ),
     ...describeChanges(facts, leadingThemes, selectVariant),
   ]);

@@ -5,6 +5,8 @@ import { parseWordSet } from '../analysis/word-list';
 import { GIVEN_NAMES } from '../discovery/people/given-names';
 import { foldText, RELATIVE_SOURCE } from './text-patterns';
 
+/** Discovery titles the story of a death with this prefix and the name. */
+export const BEREAVEMENT_PREFIX = 'Remembering ';
 const RELATIVE_PATTERN = new RegExp(`^${RELATIVE_SOURCE}$`);
 const DETERMINER_PATTERN = /^(?:the|an?|my|our) /i;
 const ACRONYM_OR_POSSESSIVE_PATTERN = /^.[A-Z]|^\S+['’]s /;
@@ -61,8 +63,8 @@ function selectDeterminer(name: string): string {
 /** Returns a title as it reads inside a second-person sentence: "My knee" becomes "your knee". */
 export function formatSubjectPhrase(name: string, bodies: readonly string[]): string {
   // In a list, "remembering Dad and Will" would say that both have died.
-  if (name.startsWith('Remembering '))
-    return name.slice('Remembering '.length).replace(/^my /i, 'your ');
+  if (name.startsWith(BEREAVEMENT_PREFIX))
+    return name.slice(BEREAVEMENT_PREFIX.length).replace(/^my /i, 'your ');
   const hasDeterminer = DETERMINER_PATTERN.test(name);
   if (!hasDeterminer && isProperNoun(name, bodies)) return name;
   return ((hasDeterminer ? '' : selectDeterminer(name)) + lowerFirst(name)).replace(

@@ -1,18 +1,21 @@
 import type { ModelEntry, ModelThread, TextRange } from '@weft/domain';
 import { intersection, orderBy, sumBy } from 'es-toolkit';
 
+import { getWordClass } from '../analysis/lexicon';
 import { findRecurringSubjects } from '../discovery/recurring-subjects';
 import type { Task } from '../scheduling/task-runner';
 import type { ScreenedEntry } from './passages';
 import { addsSensitiveLabel } from './sensitive-text';
 import { foldText } from './text-patterns';
-import { formatSubjectPhrase, formatThreadPhrase } from './theme-phrase';
+import { BEREAVEMENT_PREFIX, formatSubjectPhrase, formatThreadPhrase } from './theme-phrase';
 
 export interface Theme {
   name: string;
   /** `name` as it reads inside a sentence: "the half marathon", "Mum". */
   phrase: string;
   threadId: string | null;
+  /** True when `phrase` names someone who has died. */
+  isBereavement: boolean;
   entryIds: string[];
   previousEntryIds: string[];
   /** The ranges of each body that mention the theme, by entry id. */
@@ -29,6 +32,8 @@ export interface ThemeFacts {
 const MAX_THEME_COUNT = 5;
 const MAX_SUBJECT_COUNT = 10;
 const MIN_THEME_ENTRY_COUNT = 2;
+/** From this many entries in a month, two mentions of a subject are often a coincidence. */
+const MIN_DENSE_MONTH_ENTRY_COUNT = 15;
 /** Fewer entries than this say nothing about what a month lacks. */
 const MIN_COMPARABLE_ENTRY_COUNT = 5;
 const MIN_CHANGED_ENTRY_COUNT = 3;
@@ -59,6 +64,7 @@ function listThreadThemes(
       name,
       phrase: formatThreadPhrase(name, bodies),
       threadId,
+      isBereavement: false,
       entryIds,
       previousEntryIds,
       evidence: {},
@@ -84,17 +90,25 @@ function* listDiscoveredThemes(
   const themes: Theme[] = [];
   for (const { name, kind, entryIds, evidence } of subjects) {
     yield;
-    if (addsSensitiveLabel(name, bodies)) continue;
+    const isCoincidence =
+      entries.length >= MIN_DENSE_MONTH_ENTRY_COUNT && entryIds.length <= MIN_THEME_ENTRY_COUNT;
+    if (isCoincidence || addsSensitiveLabel(name, bodies)) continue;
     const selectIds = (candidates: readonly ModelEntry[]) =>
       intersection(
         candidates.map(({ id }) => id),
         entryIds,
       );
-    const commonPhrase = () => (isEnglish ? formatSubjectPhrase(name, bodies) : `‘${name}’`);
+    const commonPhrase = () => {
+      if (!isEnglish) return `‘${name}’`;
+      const noun = name.toLowerCase();
+      const needsArticle = kind === 'phrase' && getWordClass(noun) === 'artifact';
+      return needsArticle ? `the ${noun}` : formatSubjectPhrase(name, bodies);
+    };
     themes.push({
       name,
       phrase: kind === 'person' || kind === 'name' ? name.replace(/^My /, 'your ') : commonPhrase(),
       threadId: null,
+      isBereavement: name.startsWith(BEREAVEMENT_PREFIX),
       entryIds: selectIds(entries),
       previousEntryIds: selectIds(previousEntries),
       evidence,
