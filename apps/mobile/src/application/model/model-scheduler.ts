@@ -2,6 +2,7 @@ import { debounce } from 'es-toolkit';
 
 import { type AppContext, reportRejection } from '../app-context';
 import { useEntitlement } from '../subscription/entitlement-store';
+import { type SyncStatus, useSyncStatus } from '../sync/sync-status-store';
 import { useToday } from '../today-store';
 import { discoverThreadsIfDue } from './suggestion-use-cases';
 import { generateDueSummaries } from './summary-use-cases';
@@ -9,9 +10,17 @@ import { generateDueSummaries } from './summary-use-cases';
 /** Lets the screen finish its own queries first, and merges bursts of writes into one run. */
 const MODEL_TASK_DELAY_MS = 1_000;
 
+/** Results from a partly downloaded journal would be stored and then not be due again. */
+function isJournalIncomplete(status: SyncStatus): boolean {
+  const { isConnected, isRunning, lastSyncedAt, downloadCount } = status;
+  if (!isConnected) return false;
+  return lastSyncedAt === null ? isRunning || downloadCount > 0 : isRunning && downloadCount > 0;
+}
+
 /** Runs due discovery and summaries after launch and after each event that can make them due. */
 export async function startModelTasks(context: AppContext): Promise<void> {
   const scheduleTasks = debounce(async () => {
+    if (isJournalIncomplete(useSyncStatus.getState())) return;
     await reportRejection(context, discoverThreadsIfDue(context));
     await reportRejection(context, generateDueSummaries(context));
   }, MODEL_TASK_DELAY_MS);
@@ -19,5 +28,8 @@ export async function startModelTasks(context: AppContext): Promise<void> {
   context.events.on('journalChanged', scheduleTasks);
   useEntitlement.subscribe(scheduleTasks);
   useToday.subscribe(scheduleTasks);
+  useSyncStatus.subscribe((status, previousStatus) => {
+    if (isJournalIncomplete(previousStatus) && !isJournalIncomplete(status)) scheduleTasks();
+  });
   scheduleTasks();
 }

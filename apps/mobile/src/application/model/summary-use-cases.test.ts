@@ -9,7 +9,10 @@ import {
 
 import { deleteEntry } from '../entries/entry-use-cases';
 import { useEntitlement } from '../subscription/entitlement-store';
-import { generateDueSummaries, generateSummary } from './summary-use-cases';
+import { useSyncStatus } from '../sync/sync-status-store';
+import { createThread, deleteThread } from '../threads/thread-use-cases';
+import { startModelTasks } from './model-scheduler';
+import { acknowledgeSummary, generateDueSummaries, generateSummary } from './summary-use-cases';
 
 const ENTRY_COUNTS = { '2026-10': 3, '2026-11': 2, '2026-12': 4, '2027-01': 5 };
 
@@ -26,6 +29,7 @@ async function setUpJournal() {
   return {
     context,
     model,
+    novemberEntry: entries.find(({ body }) => body === '2026-11/0'),
     decemberEntry: entries.find(({ body }) => body === '2026-12/0'),
     readDecember: () => context.database.read((executor) => findSummary(executor, '2026-12')),
   };
@@ -79,4 +83,60 @@ it('discards the result of a run during which an entry was deleted', async () =>
   );
   await generateDueSummaries(context);
   expect((await readDecember()).content.text).toBe('2026-12/3 2026-12/2 2026-12/1');
+});
+
+it('clears a summary when an entry of the month before is deleted', async () => {
+  const { context, novemberEntry, readDecember } = await setUpJournal();
+  await generateDueSummaries(context);
+  await deleteEntry(context, novemberEntry.id);
+  expect(await readDecember()).toMatchObject({ status: 'pending', content: null });
+});
+
+it('clears a summary when one of its entries moves to another month', async () => {
+  const { context, decemberEntry, readDecember } = await setUpJournal();
+  await generateDueSummaries(context);
+  await storeEntries(context, [{ ...decemberEntry, entryDate: '2027-01-06' }]);
+  expect(await readDecember()).toMatchObject({ status: 'pending', content: null });
+});
+
+it('regenerates a summary that names a deleted thread', async () => {
+  const { context, model, readDecember } = await setUpJournal();
+  const thread = await createThread(context, {
+    name: 'Theo',
+    emoji: null,
+    description: null,
+    colour: '#336699',
+  });
+  model.summarizeMonth.mockImplementationOnce(async (request) => ({
+    ...(await model.summarizeMonth(request)),
+    themes: [{ name: thread.name, threadId: thread.id, entryIds: [] }],
+  }));
+  await generateDueSummaries(context);
+  expect(JSON.stringify(await readDecember())).toContain('Theo');
+  await deleteThread(context, thread.id);
+  await generateDueSummaries(context);
+  expect(JSON.stringify(await readDecember())).not.toContain('Theo');
+});
+
+it('keeps isRead when it is set during a run', async () => {
+  const { context, model, readDecember } = await setUpJournal();
+  model.summarizeMonth.mockImplementationOnce((request) =>
+    acknowledgeSummary(context, '2026-12').then(() => model.summarizeMonth(request)),
+  );
+  await generateDueSummaries(context);
+  expect(await readDecember()).toMatchObject({ status: 'ready', isRead: true });
+});
+
+it('defers summaries until the first sync has completed', async () => {
+  const { context, model } = await setUpJournal();
+  jest.useFakeTimers();
+  useSyncStatus.setState({ isConnected: true, isRunning: true, downloadCount: 40 });
+  await startModelTasks(context);
+  await jest.runOnlyPendingTimersAsync();
+  expect(model.summarizeMonth).not.toHaveBeenCalled();
+
+  useSyncStatus.setState({ isRunning: false, downloadCount: 0, lastSyncedAt: 1 });
+  await jest.runOnlyPendingTimersAsync();
+  jest.useRealTimers();
+  expect(model.summarizeMonth).toHaveBeenCalled();
 });

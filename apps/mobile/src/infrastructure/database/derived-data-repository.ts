@@ -1,10 +1,12 @@
 import { addCalendarMonths, type CalendarMonth, type Entry, getMonth } from '@weft/domain';
-import { and, eq, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import { isEqual, uniq } from 'es-toolkit';
 
 import type { Executor } from './database';
 import { entryAnalyses, suggestionEntries, suggestions, summaries } from './schema/model-schema';
 import { isOneOf } from './sql-expressions';
+
+const NEXT_SOURCE_VERSION = sql`${summaries.sourceVersion} + 1`;
 
 const listIds = (entries: readonly Entry[]) => entries.map(({ id }) => id);
 const listMonths = (entries: readonly Entry[]) =>
@@ -38,10 +40,15 @@ export async function invalidateDerivedData(
     listMonths([...previousEntries, ...nextEntries].filter(isChanged)),
   );
 
-  const deleted = previousEntries.filter(
-    ({ id, deletedAt }) => deletedAt === null && nextById.get(id)?.deletedAt !== null,
-  );
-  if (deleted.length > 0) await clearSummaries(executor, deleted);
+  // An entry that moves to another month leaves its summary too: a later deletion would miss it.
+  const removedEntries = previousEntries.filter(({ id, entryDate, deletedAt }) => {
+    const next = nextById.get(id);
+    return (
+      deletedAt === null &&
+      (next?.deletedAt !== null || getMonth(next.entryDate) !== getMonth(entryDate))
+    );
+  });
+  if (removedEntries.length > 0) await clearSummaries(executor, listMonths(removedEntries));
 
   const rewrittenIds = listIds(
     previousEntries.filter(({ id, body }) => nextById.get(id)?.body !== body),
@@ -64,23 +71,21 @@ async function markSummariesOutdated(
 ): Promise<void> {
   await executor
     .update(summaries)
-    .set({ sourceVersion: sql`${summaries.sourceVersion} + 1` })
+    .set({ sourceVersion: NEXT_SOURCE_VERSION })
     .where(isOneOf(summaries.month, months));
 }
 
 /** Also clears the following month, whose summary can name a theme that has faded since. */
-async function clearSummaries(executor: Executor, deletedEntries: readonly Entry[]): Promise<void> {
-  const months = listMonths(deletedEntries);
-  const citesDeletedEntry = sql`exists (
-    select 1 from json_each(${JSON.stringify(listIds(deletedEntries))}) where instr(${summaries.content}, value))`;
-  const isFollowingMonth = isOneOf(
-    summaries.month,
-    months.map((month) => addCalendarMonths(month, 1)),
-  );
+async function clearSummaries(executor: Executor, months: readonly CalendarMonth[]): Promise<void> {
   await executor
     .update(summaries)
-    .set({ status: 'pending', content: null })
-    .where(or(isOneOf(summaries.month, months), and(isFollowingMonth, citesDeletedEntry)));
+    .set({ status: 'pending', content: null, sourceVersion: NEXT_SOURCE_VERSION })
+    .where(
+      isOneOf(
+        summaries.month,
+        months.flatMap((month) => [month, addCalendarMonths(month, 1)]),
+      ),
+    );
 }
 
 async function removeFromSuggestions(
@@ -88,14 +93,17 @@ async function removeFromSuggestions(
   entryIds: readonly string[],
 ): Promise<void> {
   await executor.delete(suggestionEntries).where(isOneOf(suggestionEntries.entryId, entryIds));
-  await executor
-    .delete(suggestions)
-    .where(
-      notExists(
-        executor
-          .select()
-          .from(suggestionEntries)
-          .where(eq(suggestionEntries.suggestionId, suggestions.id)),
-      ),
-    );
+  await executor.delete(suggestions).where(
+    notExists(
+      executor
+        .select()
+        .from(suggestionEntries)
+        .where(
+          and(
+            eq(suggestionEntries.suggestionId, suggestions.id),
+            eq(suggestionEntries.isMatched, true),
+          ),
+        ),
+    ),
+  );
 }

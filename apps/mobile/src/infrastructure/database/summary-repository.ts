@@ -1,5 +1,6 @@
 import { type CalendarMonth, SUMMARY_MIN_ENTRY_COUNT } from '@weft/domain';
-import { and, desc, eq, isNull, not } from 'drizzle-orm';
+import { and, desc, eq, isNull, not, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 
 import type { Executor } from './database';
 import { summaries } from './schema/model-schema';
@@ -23,7 +24,7 @@ export async function findSummary(
 
 /**
  * Keeps exactly one summary per month before `currentMonth` that has SUMMARY_MIN_ENTRY_COUNT
- * entries. Returns the months whose summary is pending, newest first.
+ * entries, and clears those that name a deleted thread. Returns the pending months, newest first.
  */
 export async function scheduleSummaries(
   executor: Executor,
@@ -46,6 +47,12 @@ export async function scheduleSummaries(
       .map((statistics) => ({ ...statistics, status: 'pending' as const })),
     (batch) => executor.insert(summaries).values(batch).onConflictDoNothing(),
   );
+  const namesDeletedThread = sql`exists (
+    select 1 from threads where threads.deleted_at is not null and instr(${summaries.content}, json_quote(threads.id)))`;
+  await executor
+    .update(summaries)
+    .set({ status: 'pending', content: null })
+    .where(namesDeletedThread);
   const rows = await executor
     .select({ month: summaries.month })
     .from(summaries)
@@ -61,7 +68,7 @@ export async function saveGeneratedSummary(
 ): Promise<boolean> {
   const rows = await executor
     .update(summaries)
-    .set({ ...summary, status: 'ready', contentVersion: summary.sourceVersion })
+    .set({ ...omit(summary, ['isRead']), status: 'ready', contentVersion: summary.sourceVersion })
     .where(
       and(eq(summaries.month, summary.month), eq(summaries.sourceVersion, summary.sourceVersion)),
     )
