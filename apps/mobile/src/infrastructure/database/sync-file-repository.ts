@@ -1,6 +1,6 @@
 import { type FileType, type ListedFile, type TrackedFile, UNKNOWN_REVISION } from '@weft/sync';
 import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { memoize, pick } from 'es-toolkit';
 
 import type { Executor } from './database';
 import { syncFiles } from './schema/sync-schema';
@@ -49,17 +49,22 @@ export async function findTrackedFiles(
   return executor.select().from(syncFiles).where(isFileAmong(type, ids));
 }
 
+const getChangedFilesQuery = memoize((executor: Executor) =>
+  executor
+    .select({ id: syncFiles.id })
+    .from(syncFiles)
+    .where(and(eq(syncFiles.type, sql.placeholder('type')), needsDownload))
+    .orderBy(desc(syncFiles.modifiedAt))
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
+
 export async function listChangedFileIds(
   executor: Executor,
   type: FileType,
   limit: number,
 ): Promise<string[]> {
-  const rows = await executor
-    .select({ id: syncFiles.id })
-    .from(syncFiles)
-    .where(and(eq(syncFiles.type, type), needsDownload))
-    .orderBy(desc(syncFiles.modifiedAt))
-    .limit(limit);
+  const rows = await getChangedFilesQuery(executor).all({ type, limit });
   return rows.map(({ id }) => id);
 }
 
@@ -84,12 +89,17 @@ export async function clearRemoteRevisions(
     .where(inArray(syncFiles.type, types));
 }
 
-export async function queueMissingRecords(executor: Executor): Promise<void> {
-  const missingFiles = await executor
+const getMissingFilesUpdate = memoize((executor: Executor) =>
+  executor
     .update(syncFiles)
     .set({ syncedRevision: null, problem: null })
     .where(and(hasChanged, isNull(syncFiles.remoteRevision)))
-    .returning({ type: syncFiles.type, id: syncFiles.id });
+    .returning({ type: syncFiles.type, id: syncFiles.id })
+    .prepare(),
+);
+
+export async function queueMissingRecords(executor: Executor): Promise<void> {
+  const missingFiles = await getMissingFilesUpdate(executor).all();
   for (const recordType of ['thread', 'entry'] as const) {
     const recordIds = missingFiles.flatMap(({ type, id }) => (type === recordType ? id : []));
     await markForSync(executor, recordType, recordIds);

@@ -1,4 +1,5 @@
 import { and, desc, eq, exists, isNotNull, not, notExists, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 
 import type { Executor } from './database';
 import { photos } from './schema/journal-schema';
@@ -48,20 +49,25 @@ export async function listPhotosToUpload(
   return rows.map(({ id }) => id);
 }
 
-/** Returns the newest photos first. */
-export async function listPhotosToDownload(executor: Executor, limit: number): Promise<string[]> {
-  const rows = await executor
+const getPhotoDownloadQuery = memoize((executor: Executor) =>
+  executor
     .selectDistinct({ id: photos.id })
     .from(syncFiles)
     .innerJoin(photos, isFileOfPhoto)
     .where(needsDownload)
     .orderBy(desc(photos.createdAt))
-    .limit(limit);
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
+
+/** Returns the newest photos first. */
+export async function listPhotosToDownload(executor: Executor, limit: number): Promise<string[]> {
+  const rows = await getPhotoDownloadQuery(executor).all({ limit });
   return rows.map(({ id }) => id);
 }
 
-export async function listObsoletePhotos(executor: Executor, limit: number) {
-  return executor
+const getObsoletePhotosQuery = memoize((executor: Executor) =>
+  executor
     .select({ id: syncFiles.id, remoteRevision: syncFiles.remoteRevision })
     .from(syncFiles)
     .where(
@@ -73,5 +79,10 @@ export async function listObsoletePhotos(executor: Executor, limit: number) {
         sql`not exists (select 1 from sync_files where problem = 'newerFormat')`,
       ),
     )
-    .limit(limit);
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
+
+export function listObsoletePhotos(executor: Executor, limit: number) {
+  return getObsoletePhotosQuery(executor).all({ limit });
 }

@@ -6,7 +6,7 @@ import {
   type ThreadRecord,
 } from '@weft/sync';
 import { eq, gt } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { memoize, omit } from 'es-toolkit';
 
 import type { Executor } from './database';
 import { findEntries } from './entry-repository';
@@ -39,13 +39,18 @@ export async function listEntryRecords(
   return page.sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 
-/** Returns every thread, tombstones included, ascending by id. */
-export async function listThreadRecords(executor: Executor): Promise<ThreadRecord[]> {
-  const rows = await executor
+const getThreadRecordsQuery = memoize((executor: Executor) =>
+  executor
     .select({ thread: threads, mergedIntoId: threadMerges.mergedIntoId })
     .from(threads)
     .leftJoin(threadMerges, eq(threadMerges.threadId, threads.id))
-    .orderBy(threads.id);
+    .orderBy(threads.id)
+    .prepare(),
+);
+
+/** Returns every thread, tombstones included, ascending by id. */
+export async function listThreadRecords(executor: Executor): Promise<ThreadRecord[]> {
+  const rows = await getThreadRecordsQuery(executor).all();
   return rows.map(({ thread, mergedIntoId }) => ({
     ...omit(thread, ['nameKey']),
     ...(mergedIntoId !== null && thread.deletedAt !== null && { mergedIntoId }),
