@@ -12,7 +12,7 @@ import { writeTitle } from './summary-title';
 import { describeOtherThemes, describeThemes } from './theme-paragraph';
 import { createVariantSelector, type VariantSelector } from './wording';
 
-const MIN_PARAGRAPH_MOMENT_COUNT = 2;
+const MAX_PARAGRAPH_MOMENT_COUNT = 4;
 
 /** Splits `moments` in two where the mood shifted, or in the middle when there are many. */
 function splitMoments({ moments, mood }: MonthFacts): Moment[][] {
@@ -20,8 +20,8 @@ function splitMoments({ moments, mood }: MonthFacts): Moment[][] {
     ...compact([mood.dip?.fall, mood.dip?.recovery, mood.turn]).map((turn) =>
       moments.findIndex(({ date }) => date >= turn.date),
     ),
-    Math.floor(moments.length / 2) + 1,
-  ].find((index) => Math.min(index, moments.length - index) >= MIN_PARAGRAPH_MOMENT_COUNT);
+    moments.length > MAX_PARAGRAPH_MOMENT_COUNT ? Math.ceil(moments.length / 2) : 0,
+  ].find((index) => index > 0);
   return splitIndex ? [moments.slice(0, splitIndex), moments.slice(splitIndex)] : [moments];
 }
 

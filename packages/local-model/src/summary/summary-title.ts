@@ -90,17 +90,24 @@ function listSubjectTitles(facts: MonthFacts, monthName: string): Titles | null 
   if (label) return [`${monthName} brought ${label}`, `${upperFirst(label)} in ${monthName}`];
   if (!subject || tone === 'solemn') return null;
   // "A month of" takes activities and things, whose phrases have no capital.
-  const titles: Titles = /[A-Z]|^your /.test(subject)
-    ? [`With ${subject} on your mind`]
-    : [`${subject.startsWith('the ') ? 'The' : 'A'} month of ${subject}`];
+  const subjectTitle = /[A-Z]|^your /.test(subject)
+    ? `With ${subject} on your mind`
+    : `${subject.startsWith('the ') ? 'The' : 'A'} month of ${subject}`;
   const mainEntryCount = listRecurringThemes(facts)[0]?.entryIds.length ?? 0;
-  if (mainSubject && mainEntryCount >= facts.entries.length / 2)
-    titles.push(`${upperFirst(mainSubject)} at the centre of ${monthName}`);
-  if (tone === 'open' && mood.level === 'high')
-    return [`A good ${monthName}, with ${subject}`, `Good days with ${subject}`, ...titles];
-  return tone === 'open' && mood.level === 'mixed'
-    ? [`${upperFirst(subject)}, through the ups and downs`, ...titles]
-    : [`Thinking about ${subject}`, ...titles];
+  const isCentral = mainSubject && mainEntryCount >= facts.entries.length / 2;
+  const openLevel = tone === 'open' && mood.level;
+  // Lists of equal length keep consecutive months from selecting the same wording.
+  if (openLevel === 'high')
+    return [`A good ${monthName}, with ${subject}`, subjectTitle, `Good days with ${subject}`];
+  return [
+    openLevel === 'mixed'
+      ? `${upperFirst(subject)}, through the ups and downs`
+      : `Thinking about ${subject}`,
+    subjectTitle,
+    isCentral
+      ? `${upperFirst(mainSubject)} at the centre of ${monthName}`
+      : `${monthName}’s story: ${subject}`,
+  ];
 }
 
 function listMoodTitles({ tone, mood, entries }: MonthFacts, monthName: string): Titles {

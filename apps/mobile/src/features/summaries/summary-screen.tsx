@@ -41,7 +41,7 @@ function SummaryView({ summary }: { summary: MonthlySummary }) {
     <Screen
       header={
         <NavigationHeader
-          title="Monthly summary"
+          title="Summary"
           actions={content && <IconButton icon="refresh" label="Regenerate" {...generationProps} />}
         />
       }
