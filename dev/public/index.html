@@ -30,6 +30,11 @@
       #root * {
         scrollbar-width: none;
       }
+      /* As on a phone, a covered screen keeps its layout. With display: none its list would measure every row as 0 high. */
+      #root [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+        display: flex !important;
+        visibility: hidden;
+      }
       #other-tab-notice {
         margin: auto;
         padding: 28px;

@@ -143,6 +143,9 @@ test('a deleted entry can be restored, and is purged after 30 days', async ({ ap
   await app.confirmDialog('Delete');
   await expect(app.getText(EMPTY_FEED_TEXT)).toBeVisible();
 
+  await app.writeEntry('Later entry');
+  await expect(app.getRows()).toHaveCount(1);
+
   await app.pressButton('Settings');
   await app.pressButton(/^Recently deleted/);
   await app.pressButton(/^Restored entry/);
@@ -152,10 +155,13 @@ test('a deleted entry can be restored, and is purged after 30 days', async ({ ap
   await app.configure({ today: '2027-02-21' });
   await expect(app.getText('Nothing deleted lately')).toBeVisible();
   await app.openPath();
-  await expect(app.getRows()).toHaveText([/Restored entry/]);
+  await expect(app.getButton(/^Restored entry/)).toBeVisible();
 });
 
-test('the feed loads further pages while scrolling', async ({ app, page }) => {
+test('the feed loads further pages while scrolling and keeps its position', async ({
+  app,
+  page,
+}) => {
   const entries = Array.from({ length: 70 }, (_, index) => ({
     entryDate: `${2026 - index}-06-01`,
   }));
@@ -166,4 +172,8 @@ test('the feed loads further pages while scrolling', async ({ app, page }) => {
     await expect(app.getText('Entry 69')).toBeVisible({ timeout: 300 });
   }).toPass();
   expect(await app.getRows().count()).toBeLessThan(entries.length);
+
+  await app.pressButton(/^Entry 69/);
+  await app.pressButton('Back');
+  await expect(app.getText('Entry 69')).toBeInViewport();
 });

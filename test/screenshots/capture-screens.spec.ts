@@ -13,7 +13,9 @@ const VARIANTS = {
 
 /** Approximates the system font scale, which the browser build does not have. Icons keep their size. */
 function scaleText(textScale) {
-  const elements = [...document.querySelectorAll('#root [dir="auto"], #root input, #root textarea')]
+  const elements = [
+    ...document.querySelectorAll('#root [dir="auto"], #root span, #root input, #root textarea'),
+  ]
     .map((element) => ({ element, style: getComputedStyle(element) }))
     .filter(
       ({ element, style }) =>

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigation, useNavigationContainerRef } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { DatabaseOperation } from '@/infrastructure/database/database';
 
@@ -11,11 +12,33 @@ export function useJournalQuery<Result>(
   operation: DatabaseOperation<Result>,
 ) {
   const { database } = useAppContext();
+  const navigation = useNavigation();
   return useQuery({
     queryKey: [JOURNAL_QUERY_KEY, ...queryKey],
     queryFn: () => database.read(operation),
-    subscribed: useIsFocused(),
+    // A callback, unlike useIsFocused, renders nothing when the focus changes.
+    enabled: ({ state }) => state.data === undefined || navigation.isFocused(),
   });
+}
+
+/** Runs the deferred refetches of a screen that gains focus. Called once, by the root layout. */
+export function useRefetchOnNavigation(): void {
+  const { queryClient } = useAppContext();
+  const navigation = useNavigationContainerRef();
+  useEffect(
+    () =>
+      navigation.addListener('state', () => {
+        void queryClient.refetchQueries(
+          {
+            queryKey: [JOURNAL_QUERY_KEY],
+            type: 'active',
+            predicate: ({ state }) => state.isInvalidated,
+          },
+          { cancelRefetch: false },
+        );
+      }),
+    [navigation, queryClient],
+  );
 }
 
 /** Narrows a list query to one record. Its `data` is null once a current list lacks `recordId`. */

@@ -1,11 +1,11 @@
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
 import type { CalendarDate } from '@weft/domain';
-import { useIsFocused } from 'expo-router';
 
 import {
   type EntryCursor,
@@ -16,7 +16,7 @@ import {
 } from '@/infrastructure/database/entry-list-repository';
 import { findEntry } from '@/infrastructure/database/entry-repository';
 
-import { JOURNAL_QUERY_KEY, useAppContext } from '../app-context';
+import { type AppContext, JOURNAL_QUERY_KEY, useAppContext } from '../app-context';
 import { useJournalQuery } from '../query-hooks';
 import { readDraftFiles } from './draft-files';
 import { DRAFTS_QUERY_KEY, loadDraft } from './draft-use-cases';
@@ -24,17 +24,22 @@ import { DRAFTS_QUERY_KEY, loadDraft } from './draft-use-cases';
 const flattenPages = ({ pages }: InfiniteData<EntryPage>) =>
   pages.flatMap(({ entries }) => entries);
 
-export function useEntryList(filter: EntryFilter) {
-  const { database } = useAppContext();
-  return useInfiniteQuery({
+export function getEntryListOptions({ database }: AppContext, filter: EntryFilter) {
+  return infiniteQueryOptions({
     queryKey: [JOURNAL_QUERY_KEY, 'entries', filter],
     queryFn: ({ pageParam }) =>
       database.read((executor) => listEntries(executor, filter, pageParam)),
     initialPageParam: null as EntryCursor | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+}
+
+/** Also refetches while its screen is covered, so that a saved entry is there when the editor closes. */
+export function useEntryList(filter: EntryFilter) {
+  return useInfiniteQuery({
+    ...getEntryListOptions(useAppContext(), filter),
     select: flattenPages,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
   });
 }
 
@@ -59,7 +64,6 @@ export function useDrafts() {
   return useQuery({
     queryKey: [JOURNAL_QUERY_KEY, DRAFTS_QUERY_KEY],
     queryFn: () => readDraftFiles(fileStore),
-    subscribed: useIsFocused(),
   });
 }
 

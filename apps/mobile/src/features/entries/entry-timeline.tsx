@@ -41,6 +41,9 @@ interface EntryTimelineProps {
 /** Without this, FlashList would scroll a newly saved first row out of view. */
 const SCROLL_ANCHORING = { disabled: true };
 
+/** FlashList's default on phones. Its default in a browser is twice this. */
+const DRAW_DISTANCE = 250;
+
 const openEntry = (entryId: string) => router.push(`/entry/${entryId}`);
 
 function groupByDay(today: CalendarDate): TimelineGrouping {
@@ -120,6 +123,7 @@ export function EntryTimeline({
       }
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { useAppContext } from '@/application/app-context';
 import { usePreferences } from '@/application/preferences-store';
+import { useRefetchOnNavigation } from '@/application/query-hooks';
 import { DialogHost } from '@/shared/components/dialog';
 import { Column } from '@/shared/components/layout';
 import { useIsModalOpen } from '@/shared/components/modal-store';
@@ -17,6 +18,7 @@ const MODAL_ROUTES = ['entry/new', 'entry/[id]/edit', 'thread/new', 'thread/[id]
 export function RootLayout() {
   const { events } = useAppContext();
   const isModalOpen = useIsModalOpen();
+  useRefetchOnNavigation();
   useEffect(() => {
     events.on('actionFailed', showToast);
     return () => events.off('actionFailed', showToast);

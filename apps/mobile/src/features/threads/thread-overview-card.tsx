@@ -1,6 +1,6 @@
+import type { DayStatistics } from '@weft/domain';
 import { compact } from 'es-toolkit';
 
-import { useDayStatistics } from '@/application/statistics-queries';
 import type { ThreadOverview } from '@/application/threads/thread-queries';
 import { Card } from '@/shared/components/card';
 import { Column } from '@/shared/components/layout';
@@ -11,9 +11,15 @@ import { ThreadIdentity } from '@/shared/journal/thread-identity';
 import { MoodLine } from '@/shared/moods/mood-line';
 import { useThreadColours } from '@/shared/theme/appearance-context';
 
-export function ThreadOverviewCard({ thread }: { thread: ThreadOverview }) {
-  const { id, entryCount, firstEntryDate: startDate, lastEntryDate: endDate } = thread;
-  const days = useDayStatistics({ threadId: id }).data ?? [];
+interface ThreadOverviewCardProps {
+  thread: ThreadOverview;
+  /** Undefined while loading, during which the chart keeps its space. */
+  days: readonly DayStatistics[] | undefined;
+}
+
+export function ThreadOverviewCard({ thread, days }: ThreadOverviewCardProps) {
+  const { entryCount, firstEntryDate: startDate, lastEntryDate: endDate } = thread;
+  const hasMoods = days?.some(({ meanMoodScore }) => meanMoodScore !== null) ?? true;
   const { foreground } = useThreadColours(thread.colour);
   const range = startDate !== null && endDate !== null && { startDate, endDate };
   const caption = compact([
@@ -29,12 +35,12 @@ export function ThreadOverviewCard({ thread }: { thread: ThreadOverview }) {
           {thread.description}
         </Text>
       ) : null}
-      {range && days.some(({ meanMoodScore }) => meanMoodScore !== null) && (
+      {range && hasMoods && (
         <Column gap="sm">
           <Text variant="overline" colour="textSecondary">
             Mood over time
           </Text>
-          <MoodLine isChart {...range} days={days} lineColour={foreground} />
+          <MoodLine isChart {...range} days={days ?? []} lineColour={foreground} />
         </Column>
       )}
     </Card>

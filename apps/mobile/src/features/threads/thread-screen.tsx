@@ -30,6 +30,7 @@ export function ThreadScreen() {
 
 function ThreadTimeline({ thread }: { thread: ThreadOverview }) {
   const threadId = thread.id;
+  const entriesQuery = useEntryList({ threadId });
   const days = useDayStatistics({ threadId }).data;
   const actions = (
     <>
@@ -51,8 +52,8 @@ function ThreadTimeline({ thread }: { thread: ThreadOverview }) {
       }
     >
       <EntryTimeline
-        query={useEntryList({ threadId })}
-        header={<ThreadOverviewCard thread={thread} />}
+        query={entriesQuery}
+        header={<ThreadOverviewCard thread={thread} days={days} />}
         emptyState={
           <EmptyState
             title="This story starts here"

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDeniedPhotoSources } from '@/application/permission-queries';
@@ -11,8 +12,11 @@ import { Column, Row } from '@/shared/components/layout';
 import { Text } from '@/shared/components/text';
 import { formatNumber } from '@/shared/formatting/number-format';
 
+const MIN_WIDTH_FOR_ICON = 270;
+
 export function PromptCard({ hasWrittenToday }: { hasWrittenToday: boolean }) {
   const isCameraDenied = useDeniedPhotoSources().includes('camera');
+  const [isNarrow, setIsNarrow] = useState(false);
   const streaks = useStreaks().data;
   return (
     <FeatureCard>
@@ -31,10 +35,13 @@ export function PromptCard({ hasWrittenToday }: { hasWrittenToday: boolean }) {
           {hasWrittenToday ? 'Anything else from today?' : 'What’s on your mind today?'}
         </Text>
       </Column>
-      <Row wraps>
+      <Row
+        wraps
+        onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_WIDTH_FOR_ICON)}
+      >
         <Button
           label="Write an entry"
-          icon="edit"
+          icon={isNarrow ? undefined : 'edit'}
           onPress={() => router.navigate('/entry/new')}
           style={styles.writeButton}
         />
@@ -57,4 +64,4 @@ export function PromptCard({ hasWrittenToday }: { hasWrittenToday: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ writeButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({ writeButton: { flexGrow: 1, paddingHorizontal: 2 } });

@@ -1,4 +1,4 @@
-import { spacing } from '@weft/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@weft/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +7,8 @@ import { createStyleHook } from '../theme/appearance-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+
+const SIDE_SLOT_WIDTH = 2 * MIN_TOUCH_SIZE;
 
 interface PageTitleProps {
   overline: string;
@@ -52,7 +54,7 @@ export function NavigationHeader({
   const styles = useStyles();
   return (
     <Row gap="xs" style={[styles.header, title !== undefined && styles.divider]}>
-      <Row style={styles.sideSlot}>
+      <Row style={styles.backSlot}>
         <IconButton
           icon={isModal ? 'close' : 'chevronLeft'}
           label={isModal ? 'Close' : 'Back'}
@@ -83,7 +85,7 @@ export function NavigationHeader({
           ) : null}
         </View>
       )}
-      <View style={[styles.sideSlot, styles.actionSlot]}>{actions}</View>
+      <View style={styles.actionSlot}>{actions}</View>
     </Row>
   );
 }
@@ -110,9 +112,15 @@ const useStyles = createStyleHook((colours) => ({
   pageTitle: { alignItems: 'flex-end' },
   header: { minHeight: 56, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   divider: { borderBottomWidth: 1, borderBottomColor: colours.border },
-  sideSlot: { minWidth: 88 },
-  actionSlot: { flexDirection: 'row', justifyContent: 'flex-end', marginLeft: 'auto' },
-  titleSlot: { flex: 1 },
+  // Equal side slots centre the title. A long title takes its extra width from the back slot.
+  backSlot: { flexBasis: SIDE_SLOT_WIDTH, flexShrink: 10_000, minWidth: MIN_TOUCH_SIZE },
+  actionSlot: {
+    minWidth: SIDE_SLOT_WIDTH,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    marginLeft: 'auto',
+  },
+  titleSlot: { flexGrow: 1, flexShrink: 1 },
   section: { alignItems: 'baseline', rowGap: 0 },
   rule: { flex: 1 },
 }));

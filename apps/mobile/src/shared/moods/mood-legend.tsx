@@ -22,4 +22,4 @@ export function MoodLegend() {
   );
 }
 
-const styles = StyleSheet.create({ legend: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ legend: { justifyContent: 'space-evenly', columnGap: 0 } });
