@@ -166,7 +166,7 @@ test('after a cloud deletion, another device asks before uploading or deleting',
   await expect(app.getText('No entries yet')).toBeVisible();
 
   await tablet.configure({});
-  await openSyncScreen(tablet);
+  await tablet.pressButton(/^Sync is paused/);
   await expectSyncStatus(tablet, 'Deleted from Dropbox');
   expect(cloud.listFiles('personal')).toEqual(['erasures']);
   await tablet.pressButton('Delete it here too');

@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { once } from 'es-toolkit';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -27,6 +28,9 @@ interface AppRootProps {
   onRetry(): void;
 }
 
+/** Android mounts the root again for each new activity of the same process. */
+const startBackgroundTasksOnce = once(startBackgroundTasks);
+
 export function AppRoot({ startup, platformBindings, onRetry }: AppRootProps) {
   useEffect(() => {
     if (startup.status !== 'loading') hideSplashScreen();
@@ -54,7 +58,7 @@ export function AppRoot({ startup, platformBindings, onRetry }: AppRootProps) {
 
 function JournalRoot({ context }: { context: AppContext }) {
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => void startBackgroundTasks(context));
+    const frameId = requestAnimationFrame(() => void startBackgroundTasksOnce(context));
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') context.events.emit('foregrounded');
       if (state === 'background') context.events.emit('backgrounded');

@@ -80,7 +80,7 @@ function ReadingView({ entry }: { entry: Entry }) {
             <ThreadChipButton
               key={thread.id}
               thread={thread}
-              onPress={() => router.push(`/thread/${thread.id}`)}
+              onPress={() => router.navigate(`/thread/${thread.id}`)}
             />
           ))}
         </Row>

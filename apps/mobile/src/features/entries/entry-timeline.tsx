@@ -44,7 +44,7 @@ const SCROLL_ANCHORING = { disabled: true };
 /** FlashList's default on phones. Its default in a browser is twice this. */
 const DRAW_DISTANCE = 250;
 
-const openEntry = (entryId: string) => router.push(`/entry/${entryId}`);
+const openEntry = (entryId: string) => router.navigate(`/entry/${entryId}`);
 
 function groupByDay(today: CalendarDate): TimelineGrouping {
   return {

@@ -1,2 +1,3 @@
 export { ConflictNotice } from './conflict-notice';
+export { SyncPausedBanner } from './sync-paused-banner';
 export { SyncSettingsRows } from './sync-settings-rows';

@@ -31,7 +31,7 @@ export function ThreadCard({ thread }: { thread: ThreadOverview }) {
     <Touchable
       testID="thread-row"
       label={`${thread.name}, ${activity}`}
-      onPress={() => router.push(`/thread/${thread.id}`)}
+      onPress={() => router.navigate(`/thread/${thread.id}`)}
     >
       <Card>
         <ThreadIdentity

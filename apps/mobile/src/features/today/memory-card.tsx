@@ -37,7 +37,7 @@ export function MemoryCard() {
     <Card style={styles.card}>
       <Touchable
         label={`${title}: ${text}`}
-        onPress={() => router.push(`/entry/${entry.id}`)}
+        onPress={() => router.navigate(`/entry/${entry.id}`)}
         style={styles.content}
       >
         <Text variant="overline" colour="primary">

@@ -7,6 +7,7 @@ import { EntryTimeline } from '@/features/entries';
 import { StorageChoiceCard } from '@/features/privacy';
 import { RelatedEntriesBanner, SuggestionsBanner } from '@/features/suggestions';
 import { UnreadSummaryBanner } from '@/features/summaries';
+import { SyncPausedBanner } from '@/features/sync';
 import { IconButton } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
 import { PageTitle } from '@/shared/components/headers';
@@ -48,6 +49,7 @@ export function TodayScreen() {
         <PromptCard hasWrittenToday={entries.some(({ entryDate }) => entryDate === today)} />
       )}
       <DraftCards />
+      <SyncPausedBanner />
       <RelatedEntriesBanner />
       <SuggestionsBanner />
       <UnreadSummaryBanner />

@@ -1,4 +1,6 @@
 import { BACKDROP_COLOUR, durationMs, radius, spacing } from '@weft/tokens';
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
@@ -40,6 +42,9 @@ export function requestConfirmation(options: ConfirmationOptions): Promise<boole
 
 export function DialogHost() {
   const dialog = useDialog();
+  const pathname = usePathname();
+  // A dialog belongs to the screen that opened it.
+  useEffect(() => () => useDialog.getState()?.onClose(false), [pathname]);
   return dialog && <Dialog {...dialog} />;
 }
 

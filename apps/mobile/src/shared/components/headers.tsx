@@ -1,4 +1,5 @@
 import { MIN_TOUCH_SIZE, spacing } from '@weft/tokens';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -51,6 +52,7 @@ export function NavigationHeader({
   isModal,
   onBack = closeScreen,
 }: NavigationHeaderProps) {
+  const navigation = useNavigation();
   const styles = useStyles();
   return (
     <Row gap="xs" style={[styles.header, title !== undefined && styles.divider]}>
@@ -58,7 +60,8 @@ export function NavigationHeader({
         <IconButton
           icon={isModal ? 'close' : 'chevronLeft'}
           label={isModal ? 'Close' : 'Back'}
-          onPress={onBack}
+          // A second tap during the closing transition would close the screen below too.
+          onPress={() => navigation.isFocused() && onBack()}
         />
       </Row>
       {title !== undefined && (

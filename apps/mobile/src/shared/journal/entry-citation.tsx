@@ -27,7 +27,7 @@ export function EntryCitation({
     <Touchable
       role="link"
       label={`${label}, ${caption}`}
-      onPress={() => router.push(`/entry/${entryId}`)}
+      onPress={() => router.navigate(`/entry/${entryId}`)}
       style={[styles.citation, { borderLeftColor: ruleColour }]}
     >
       {children}
