@@ -6,16 +6,22 @@ import type { DatabaseOperation } from '@/infrastructure/database/database';
 
 import { type AppContext, JOURNAL_QUERY_KEY, useAppContext } from './app-context';
 
+export function getJournalQueryOptions<Result>(
+  { database }: AppContext,
+  queryKey: readonly unknown[],
+  operation: DatabaseOperation<Result>,
+) {
+  return { queryKey: [JOURNAL_QUERY_KEY, ...queryKey], queryFn: () => database.read(operation) };
+}
+
 /** Reads the database. A screen that is not focused defers its refetch until it is. */
 export function useJournalQuery<Result>(
   queryKey: readonly unknown[],
   operation: DatabaseOperation<Result>,
 ) {
-  const { database } = useAppContext();
   const navigation = useNavigation();
   return useQuery({
-    queryKey: [JOURNAL_QUERY_KEY, ...queryKey],
-    queryFn: () => database.read(operation),
+    ...getJournalQueryOptions(useAppContext(), queryKey, operation),
     // A callback, unlike useIsFocused, renders nothing when the focus changes.
     enabled: ({ state }) => state.data === undefined || navigation.isFocused(),
   });

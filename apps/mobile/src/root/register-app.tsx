@@ -3,7 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { create } from 'zustand';
 
 import type { AppContext } from '@/application/app-context';
-import { getEntryListOptions } from '@/application/entries/entry-queries';
+import { prefetchFeed } from '@/application/entries/entry-queries';
 import type { Services } from '@/application/services';
 import { initializeApp } from '@/application/startup';
 import type { PlatformBindings } from '@/shared/platform-context';
@@ -26,8 +26,7 @@ export function registerApp(
     const [result] = await Promise.allSettled([initializeApp(services), loadInterfaceFonts()]);
     if (result.status === 'fulfilled') {
       await onReady?.(result.value);
-      // With the first page cached, Today renders once instead of empty and then again.
-      await result.value.queryClient.prefetchInfiniteQuery(getEntryListOptions(result.value, {}));
+      await prefetchFeed(result.value);
       useStartupState.setState({ status: 'ready', context: result.value }, true);
     } else {
       services.crashReporter.reportError(result.reason);

@@ -15,16 +15,18 @@ import {
   listEntries,
 } from '@/infrastructure/database/entry-list-repository';
 import { findEntry } from '@/infrastructure/database/entry-repository';
+import { listThreads } from '@/infrastructure/database/thread-repository';
 
 import { type AppContext, JOURNAL_QUERY_KEY, useAppContext } from '../app-context';
-import { useJournalQuery } from '../query-hooks';
+import { getJournalQueryOptions, useJournalQuery } from '../query-hooks';
+import { THREADS_QUERY_KEY } from '../threads/thread-queries';
 import { readDraftFiles } from './draft-files';
 import { DRAFTS_QUERY_KEY, loadDraft } from './draft-use-cases';
 
 const flattenPages = ({ pages }: InfiniteData<EntryPage>) =>
   pages.flatMap(({ entries }) => entries);
 
-export function getEntryListOptions({ database }: AppContext, filter: EntryFilter) {
+function getEntryListOptions({ database }: AppContext, filter: EntryFilter) {
   return infiniteQueryOptions({
     queryKey: [JOURNAL_QUERY_KEY, 'entries', filter],
     queryFn: ({ pageParam }) =>
@@ -32,6 +34,15 @@ export function getEntryListOptions({ database }: AppContext, filter: EntryFilte
     initialPageParam: null as EntryCursor | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
   });
+}
+
+/** Caches the first page of the feed and its chips, so that Today's first render is complete. */
+export async function prefetchFeed(context: AppContext): Promise<void> {
+  const { queryClient } = context;
+  await queryClient.prefetchInfiniteQuery(getEntryListOptions(context, {}));
+  await queryClient.prefetchQuery(
+    getJournalQueryOptions(context, [THREADS_QUERY_KEY], listThreads),
+  );
 }
 
 /** Also refetches while its screen is covered, so that a saved entry is there when the editor closes. */

@@ -12,12 +12,13 @@ import { useEntitlement } from '../subscription/entitlement-store';
 
 export type ThreadOverview = Thread & Omit<ThreadTotals, 'threadId'>;
 
+export const THREADS_QUERY_KEY = 'threads';
 const NO_THREADS: Thread[] = [];
 const EMPTY_TOTALS = { entryCount: 0, firstEntryDate: null, lastEntryDate: null };
 
 /** Returns an empty array until the threads have loaded. */
 export function useThreads(): Thread[] {
-  return useJournalQuery(['threads'], listThreads).data ?? NO_THREADS;
+  return useJournalQuery([THREADS_QUERY_KEY], listThreads).data ?? NO_THREADS;
 }
 
 export function useThreadOverviews() {

@@ -1,6 +1,6 @@
 import { createLocalDateTime } from '@weft/domain';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@weft/tokens';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { useToday } from '@/application/today-store';
 import { Button } from '@/shared/components/button';
@@ -15,7 +15,7 @@ import { createStyleHook } from '@/shared/theme/appearance-context';
 
 import { type SessionProps, useDraftField } from './use-draft-session';
 
-export function DateTimeButton({ session }: SessionProps) {
+export const DateTimeButton = memo(function DateTimeButton({ session }: SessionProps) {
   const styles = useStyles();
   const { DateTimeInput } = usePlatformBindings();
   const today = useToday();
@@ -50,7 +50,7 @@ export function DateTimeButton({ session }: SessionProps) {
       )}
     </>
   );
-}
+});
 
 const useStyles = createStyleHook((colours) => ({
   target: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },

@@ -1,4 +1,5 @@
 import { router, useNavigation } from 'expo-router';
+import { memo } from 'react';
 import { useStore } from 'zustand';
 
 import { hasUnsavedChanges } from '@/application/entries/draft-session';
@@ -10,7 +11,7 @@ import { closeScreen } from '@/shared/navigation';
 import { confirmDraftDiscard, DISCARD_ERROR_MESSAGE } from './discard-confirmation';
 import { type SessionProps, useDraftField } from './use-draft-session';
 
-export function EditorMenu({ session }: SessionProps) {
+export const EditorMenu = memo(function EditorMenu({ session }: SessionProps) {
   const navigation = useNavigation();
   const isSavedEntry = useDraftField(session, 'base') !== null;
   const hasChanges = useStore(session.store, ({ draft }) => hasUnsavedChanges(draft));
@@ -46,4 +47,4 @@ export function EditorMenu({ session }: SessionProps) {
       ]}
     />
   );
-}
+});

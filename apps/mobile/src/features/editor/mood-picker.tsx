@@ -1,5 +1,6 @@
 import { type Mood, resolveMood } from '@weft/domain';
 import { radius, spacing } from '@weft/tokens';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { DraftSession } from '@/application/entries/draft-session';
@@ -19,7 +20,7 @@ export function useDraftMood(session: DraftSession): Mood | null {
   });
 }
 
-export function MoodPicker({ session }: SessionProps) {
+export const MoodPicker = memo(function MoodPicker({ session }: SessionProps) {
   const styles = useStyles();
   const { moodPack } = useAppearance();
   const selectedMood = useDraftMood(session);
@@ -65,7 +66,7 @@ export function MoodPicker({ session }: SessionProps) {
       </View>
     </Column>
   );
-}
+});
 
 const useStyles = createStyleHook((colours) => ({
   moods: {

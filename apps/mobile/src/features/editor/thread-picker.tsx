@@ -1,5 +1,6 @@
 import { PAGE_PADDING, spacing } from '@weft/tokens';
 import { xor } from 'es-toolkit';
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { DraftSession } from '@/application/entries/draft-session';
@@ -38,7 +39,7 @@ function toggleThread(session: DraftSession, threadId: string): void {
   session.updateDraft({ threadIds: xor(session.store.getState().draft.threadIds, [threadId]) });
 }
 
-export function ThreadPicker({ session }: SessionProps) {
+export const ThreadPicker = memo(function ThreadPicker({ session }: SessionProps) {
   return (
     <Column gap="xs">
       <Text variant="overline" colour="textSecondary">
@@ -52,7 +53,7 @@ export function ThreadPicker({ session }: SessionProps) {
       </Row>
     </Column>
   );
-}
+});
 
 /** Shows the hinted threads above the toolbar while the keyboard hides the ThreadPicker. */
 export function ThreadHintBar({ session }: SessionProps) {

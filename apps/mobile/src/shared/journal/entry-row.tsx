@@ -6,7 +6,7 @@ import {
   truncateGraphemes,
 } from '@weft/domain';
 import { radius, spacing } from '@weft/tokens';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 
@@ -39,6 +39,14 @@ const MAX_SPOKEN_LENGTH = 160;
 const MARKER_SIZE = 24;
 const DAY_COLUMN_WIDTH = 46;
 const TIME_COLUMN_WIDTH = IS_24_HOUR_CLOCK ? 38 : 56;
+
+/** Inserting one entry gives every later entry of the page a new object with the same content. */
+function arePropsEqual(
+  { excerpt: previousExcerpt, ...previous }: EntryRowProps,
+  { excerpt: nextExcerpt, ...next }: EntryRowProps,
+): boolean {
+  return previousExcerpt === nextExcerpt && isEqual(previous, next);
+}
 
 export const EntryRow = memo(function EntryRow({
   entry,
@@ -115,7 +123,7 @@ export const EntryRow = memo(function EntryRow({
       </View>
     </Touchable>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createStyleHook((colours) => ({
   row: { minHeight: 44, flexDirection: 'row', gap: spacing.sm },
