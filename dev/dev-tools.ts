@@ -36,7 +36,7 @@ export async function installDevTools(
     async loadSampleJournal() {
       const { createSampleJournal } = await import('./journal/sample-journal');
       await replaceJournal(context, createSampleJournal(useToday.getState()));
-      // The sample's writer has long since answered the storage card on Today.
+      // A non-null systemBackupEnabled hides the storage card on Today.
       await updatePreferences(context, { systemBackupEnabled: false });
     },
   };

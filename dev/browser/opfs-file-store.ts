@@ -32,7 +32,7 @@ function findFile(path: string): Promise<File | null> {
     .catch(ignoreNotFound);
 }
 
-/** A File becomes unreadable when its content is replaced, so reads and writes of `path` take turns. */
+/** A File becomes unreadable when its content is replaced, so access to `path` is serialized. */
 async function runExclusively<Result>(
   path: string,
   operation: () => Promise<Result>,

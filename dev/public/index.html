@@ -76,7 +76,7 @@
           color: #eff1eb;
         }
       }
-      @media (width < 760px) {
+      @media (width < 800px) {
         #dev-panel[data-open='true'] {
           position: fixed;
           inset: 0;
@@ -84,7 +84,7 @@
           display: flex;
         }
       }
-      @media (width >= 760px) {
+      @media (width >= 800px) {
         body {
           gap: 40px;
           background: #58635f;
@@ -101,7 +101,7 @@
         }
         #dev-panel {
           display: flex;
-          width: 310px;
+          width: 330px;
           max-height: calc(100vh - 24px);
           border-radius: 16px;
         }

@@ -2,6 +2,12 @@ import { listScreens, waitUntilStable } from '../screens/screen-setup';
 import { test } from '../support/app-driver';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const README_VARIANTS = {
+  'today-pro': 'light',
+  thread: 'light',
+  calendar: 'dark',
+  suggestions: 'light',
+};
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const VARIANTS = {
   light: { colorScheme: 'light', viewport: PHONE_VIEWPORT },
@@ -45,6 +51,8 @@ for (const [name, openScreen] of listScreens()) {
       if (textScale) await page.evaluate(scaleText, textScale);
       await waitUntilStable(page);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
+      if (README_VARIANTS[name] === variant)
+        await page.screenshot({ path: `docs/images/${name}.png` });
     }
   });
 }
