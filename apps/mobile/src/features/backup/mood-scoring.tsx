@@ -1,16 +1,15 @@
-import { findNearestMood, MOOD_SCORES, type MoodScore } from '@weft/domain';
-import { MIN_TOUCH_SIZE, radius, spacing } from '@weft/tokens';
-import { View } from 'react-native';
+import { findNearestMood, type MoodScore } from '@weft/domain';
+import { spacing } from '@weft/tokens';
+import { StyleSheet, View } from 'react-native';
 
 import type { ImportPreview } from '@/application/transfer/import-use-cases';
 import { Row } from '@/shared/components/layout';
 import { ListRow } from '@/shared/components/list-group';
 import { Text } from '@/shared/components/text';
-import { Touchable } from '@/shared/components/touchable';
 import { formatEntryCount } from '@/shared/formatting/number-format';
 import { playSelectionHaptic } from '@/shared/haptics';
-import { MoodIcon } from '@/shared/moods/mood-icon';
-import { createStyleHook, useAppearance } from '@/shared/theme/appearance-context';
+import { MoodScoreToggles } from '@/shared/moods/mood-score-toggles';
+import { useAppearance } from '@/shared/theme/appearance-context';
 
 import { ExpandableGroup } from './expandable-group';
 
@@ -21,9 +20,7 @@ interface MoodScoringProps {
 }
 
 export function MoodScoring({ unknownMoods, scores, onChange }: MoodScoringProps) {
-  const styles = useStyles();
   const { moodPack } = useAppearance();
-  const moods = MOOD_SCORES.map((score) => findNearestMood(moodPack, score));
 
   function toggleScore(label: string, score: MoodScore) {
     playSelectionHaptic();
@@ -37,7 +34,8 @@ export function MoodScoring({ unknownMoods, scores, onChange }: MoodScoringProps
       title="How did these moods feel?"
       items={unknownMoods}
       renderItem={({ label, entryCount }) => {
-        const selectedMood = moods.find(({ score }) => score === scores.get(label));
+        const selectedScore = scores.get(label);
+        const selectedMood = selectedScore && findNearestMood(moodPack, selectedScore);
         return (
           <View key={label}>
             <ListRow
@@ -50,18 +48,11 @@ export function MoodScoring({ unknownMoods, scores, onChange }: MoodScoringProps
               }
             />
             <Row role="radiogroup" aria-label={label} gap="xs" style={styles.moods}>
-              {moods.map((mood) => (
-                <Touchable
-                  key={mood.id}
-                  role="radio"
-                  label={mood.label}
-                  aria-checked={mood === selectedMood}
-                  onPress={() => toggleScore(label, mood.score)}
-                  style={[styles.mood, mood === selectedMood && styles.selectedMood]}
-                >
-                  <MoodIcon mood={mood} size={36} />
-                </Touchable>
-              ))}
+              <MoodScoreToggles
+                role="radio"
+                selectedScore={selectedScore}
+                onToggle={(score) => toggleScore(label, score)}
+              />
             </Row>
           </View>
         );
@@ -70,16 +61,6 @@ export function MoodScoring({ unknownMoods, scores, onChange }: MoodScoringProps
   );
 }
 
-const useStyles = createStyleHook((colours) => ({
+const styles = StyleSheet.create({
   moods: { justifyContent: 'space-between', paddingBottom: spacing.md },
-  mood: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: radius.round,
-  },
-  selectedMood: { borderColor: colours.primary },
-}));
+});

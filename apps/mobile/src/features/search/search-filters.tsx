@@ -1,12 +1,11 @@
-import { findNearestMood, MOOD_SCORES, type MoodScore } from '@weft/domain';
-import { MIN_TOUCH_SIZE, PAGE_PADDING, radius, spacing } from '@weft/tokens';
+import type { MoodScore } from '@weft/domain';
+import { PAGE_PADDING, spacing } from '@weft/tokens';
 import { ScrollView, View } from 'react-native';
 
 import { useThreads } from '@/application/threads/thread-queries';
-import { Touchable } from '@/shared/components/touchable';
 import { ThreadChipButton } from '@/shared/journal/thread-chip';
-import { MoodIcon } from '@/shared/moods/mood-icon';
-import { createStyleHook, useAppearance } from '@/shared/theme/appearance-context';
+import { MoodScoreToggles } from '@/shared/moods/mood-score-toggles';
+import { createStyleHook } from '@/shared/theme/appearance-context';
 
 export interface SearchFilter {
   threadId?: string;
@@ -21,7 +20,6 @@ export function SearchFilters({
   onChange(filter: SearchFilter): void;
 }) {
   const styles = useStyles();
-  const { moodPack } = useAppearance();
   const threads = useThreads();
 
   function toggleValue<Field extends keyof SearchFilter>(field: Field, value: SearchFilter[Field]) {
@@ -37,22 +35,11 @@ export function SearchFilters({
       contentContainerStyle={styles.content}
     >
       <View role="group" aria-label="Filter by mood" style={styles.moods}>
-        {MOOD_SCORES.map((score) => {
-          const mood = findNearestMood(moodPack, score);
-          const isSelected = score === filter.moodScore;
-          return (
-            <Touchable
-              key={score}
-              role="checkbox"
-              label={mood.label}
-              aria-checked={isSelected}
-              onPress={() => toggleValue('moodScore', score)}
-              style={[styles.mood, isSelected && styles.selectedMood]}
-            >
-              <MoodIcon mood={mood} size={32} />
-            </Touchable>
-          );
-        })}
+        <MoodScoreToggles
+          role="checkbox"
+          selectedScore={filter.moodScore}
+          onToggle={(score) => toggleValue('moodScore', score)}
+        />
       </View>
       {threads.map((thread) => (
         <ThreadChipButton
@@ -76,14 +63,4 @@ const useStyles = createStyleHook((colours) => ({
     paddingBottom: spacing.sm,
   },
   moods: { flexDirection: 'row' },
-  mood: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: radius.round,
-  },
-  selectedMood: { borderColor: colours.primary },
 }));

@@ -1,0 +1,47 @@
+import { findNearestMood, MOOD_SCORES, type MoodScore } from '@weft/domain';
+import { MIN_TOUCH_SIZE, radius } from '@weft/tokens';
+
+import { Touchable } from '../components/touchable';
+import { createStyleHook, useAppearance } from '../theme/appearance-context';
+import { MoodIcon } from './mood-icon';
+
+interface MoodScoreTogglesProps {
+  role: 'checkbox' | 'radio';
+  selectedScore: MoodScore | undefined;
+  onToggle(score: MoodScore): void;
+}
+
+/** One icon button per score. The parent lays them out and names the group. */
+export function MoodScoreToggles({ role, selectedScore, onToggle }: MoodScoreTogglesProps) {
+  const styles = useStyles();
+  const { moodPack } = useAppearance();
+  return MOOD_SCORES.map((score) => {
+    const mood = findNearestMood(moodPack, score);
+    const isSelected = score === selectedScore;
+    return (
+      <Touchable
+        key={score}
+        role={role}
+        label={mood.label}
+        aria-checked={isSelected}
+        onPress={() => onToggle(score)}
+        style={[styles.toggle, isSelected && styles.selected]}
+      >
+        <MoodIcon mood={mood} size={34} />
+      </Touchable>
+    );
+  });
+}
+
+const useStyles = createStyleHook((colours) => ({
+  toggle: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.round,
+  },
+  selected: { borderColor: colours.primary },
+}));
