@@ -27,5 +27,9 @@ export function HighlightedExcerpt({ text, ranges }: HighlightedExcerptProps) {
 }
 
 const useStyles = createStyleHook((colours) => ({
-  highlight: { borderRadius: radius.small, backgroundColor: `${colours.accent}44` },
+  highlight: {
+    borderRadius: radius.small,
+    color: colours.accentText,
+    backgroundColor: `${colours.accent}30`,
+  },
 }));
